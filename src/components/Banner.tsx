@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const MAX_DETAIL_LINE_COUNT = 8;
 
-interface BannerProps {
+export interface BannerProps {
   icon: IconName;
   title: string;
   tone?: Tone;

@@ -14,7 +14,7 @@ export const size = {
   maxContentWidth: 720,
 } as const;
 
-export const iconSize = { small: 12, inline: 16, regular: 20, large: 24, hero: 30 } as const;
+export const iconSize = { dot: 8, small: 12, inline: 16, regular: 20, large: 24, hero: 30 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 
