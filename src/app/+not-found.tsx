@@ -1,0 +1,1 @@
+export { InvalidLinkScreen as default } from '../screens/shell/RouteErrorScreen';

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmationSheet } from '../components/ConfirmationSheet';
+import { SheetHost } from '../components/SheetHost';
+import { AppShell } from '../screens/shell/AppShell';
+import { RootStack } from '../screens/shell/RootStack';
+import { RejectedTokenPrompt } from '../screens/tokens/ReplaceTokenSheet';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppShell>
+      <SheetHost>
+        <RootStack />
+        <ConfirmationSheet />
+        <RejectedTokenPrompt />
+      </SheetHost>
+    </AppShell>
+  );
+}

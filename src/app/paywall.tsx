@@ -1,0 +1,1 @@
+export { ActionPaywallScreen as default } from '../screens/paywall/ActionPaywallScreen';

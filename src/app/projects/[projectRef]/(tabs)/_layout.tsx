@@ -1,0 +1,3 @@
+export { WorkspaceTabs as default } from '../../../../screens/workspace/WorkspaceTabs';
+
+export const unstable_settings = { anchor: 'database' };

@@ -1,0 +1,1 @@
+export { DatabaseScreen as default } from '../../../../screens/tables/DatabaseScreen';

@@ -1,0 +1,1 @@
+export { TokenSetupScreen as default } from '../screens/tokens/TokenSetupScreen';

@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { useServices } from '../../services/ServicesContext';
+import { getQueryClient } from '../../state/queryClient';
+import { useSessionState } from '../../state/session';
+
+/** The token guard: every route but token setup needs a stored token. */
+export function RootStack(): ReactElement {
+  const services = useServices();
+  const session = useSessionState((state) => state.session);
+
+  // This effect runs after those of the screens, whose queries then hold the clients of a replaced token.
+  useEffect(() => {
+    if (session)
+      void getQueryClient(services).refetchQueries({
+        type: 'active',
+        predicate: ({ state }) => state.status === 'error',
+      });
+  }, [services, session]);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={session !== null}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="projects/[projectRef]" />
+        <Stack.Screen name="paywall" />
+      </Stack.Protected>
+      <Stack.Protected guard={session === null}>
+        <Stack.Screen name="token-setup" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
