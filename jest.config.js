@@ -1,0 +1,39 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.[jt]sx?$': 'babel-jest' },
+};
+
+function createPhoneProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/__tests__/**/*.test.tsx'],
+    testEnvironment: './test/phoneEnvironment.js',
+    setupFiles: ['./test/nativeModuleMocks.js'],
+    setupFilesAfterEnv: ['./test/screenTestSetup.ts'],
+    transform: {
+      // Source files pass through React Compiler, as they do in the app.
+      '^<rootDir>/src/(?!.*__tests__).*\\.tsx?$': [
+        'babel-jest',
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|gifted-charts-core))',
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...nodeProject, displayName: 'logic', testMatch: ['**/__tests__/**/*.test.ts', '!**/*.database.test.ts'] },
+    { ...nodeProject, displayName: 'database', testMatch: ['**/__tests__/**/*.database.test.ts'] },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
