@@ -37,6 +37,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

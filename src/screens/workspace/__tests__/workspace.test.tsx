@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getProjectUrl, pressLabel, pressText, PROJECT_REFS, renderApp } from '../../../../test/renderApp';
+
+const url = getProjectUrl('database');
+
+describe('the workspace', () => {
+  it('caches the project keys in the secure store when it opens', async () => {
+    const { phone } = await renderApp({ url });
+
+    await waitFor(() => expect([...phone.secureStore.items.values()].join()).toContain('sb_secret_'));
+  });
+
+  it('opens for a token that may not read keys', async () => {
+    await renderApp({ url, arrange: ({ standIn }) => standIn.addFault({ path: '/api-keys', effect: 'forbidden' }) });
+
+    expect(await screen.findByText('customers')).toBeOnTheScreen();
+  });
+
+  it('switches to another project from the header', async () => {
+    await renderApp({ url });
+
+    await pressLabel(/^Project menu/);
+    await pressText('sandbox');
+
+    expect(await screen.findByText('No tables yet')).toBeOnTheScreen();
+  });
+
+  it('resumes a paused project', async () => {
+    const { standIn } = await renderApp({ url: getProjectUrl('database', PROJECT_REFS.habitTracker) });
+
+    await pressLabel('Resume project');
+
+    await waitFor(() => expect(screen.queryByText('habit-tracker is paused')).toBeNull());
+    expect(standIn.requests.filter(({ path }) => path.endsWith('/restore'))).toHaveLength(1);
+  });
+
+  it('says so when a link names a project that the token cannot see', async () => {
+    await renderApp({ url: getProjectUrl('database', 'unknown') });
+
+    expect(await screen.findByText('Project not found')).toBeOnTheScreen();
+  });
+
+  it('loads by itself when a rate limit has counted down', async () => {
+    const app = await renderApp({ url, arrange: ({ standIn }) => standIn.addFault({ path: '/database/query', effect: 'rate_limited' }) });
+    await screen.findByText(/Rate limited, retry in \d+ s/);
+    app.standIn.clearFaults();
+
+    app.advanceClock(61_000);
+
+    expect(await screen.findByText('customers')).toBeOnTheScreen();
+  });
+
+  it('loads by itself when the phone reconnects', async () => {
+    const { phone } = await renderApp({ url, arrange: ({ phone }) => phone.connectivity.setConnected(false) });
+    await screen.findByText('Not available offline');
+
+    phone.connectivity.setConnected(true);
+
+    expect(await screen.findByText('customers')).toBeOnTheScreen();
+  });
+});
