@@ -1,0 +1,5 @@
+import { Hono } from 'hono';
+import type { ProjectEnv, StandInContext } from '../context';
+
+/** Mounted at /v1/projects/:ref. */
+export const createLogsRouter: (context: StandInContext) => Hono<ProjectEnv> = () => new Hono();
