@@ -22,8 +22,17 @@ describe('Projects', () => {
   });
 
   it('labels a status that it does not know with the wire value', async () => {
-    const project = { ref: 'abc', name: 'new', organization_slug: 'o', region: 'r', status: 'HIBERNATING', created_at: '' };
-    await renderApp({ arrange: ({ standIn }) => standIn.addFault({ path: '/v1/projects', effect: { status: 200, body: [project] } }) });
+    const project = {
+      ref: 'abc',
+      name: 'new',
+      organization_slug: 'o',
+      region: 'r',
+      status: 'HIBERNATING',
+      created_at: '',
+    };
+    await renderApp({
+      arrange: ({ standIn }) => standIn.addFault({ path: '/v1/projects', effect: { status: 200, body: [project] } }),
+    });
 
     expect(await screen.findByText('Hibernating')).toBeOnTheScreen();
   });

@@ -42,7 +42,10 @@ describe('the workspace', () => {
   });
 
   it('loads by itself when a rate limit has counted down', async () => {
-    const app = await renderApp({ url, arrange: ({ standIn }) => standIn.addFault({ path: '/database/query', effect: 'rate_limited' }) });
+    const app = await renderApp({
+      url,
+      arrange: ({ standIn }) => standIn.addFault({ path: '/database/query', effect: 'rate_limited' }),
+    });
     await screen.findByText(/Rate limited, retry in \d+ s/);
     app.standIn.clearFaults();
 
