@@ -11,4 +11,5 @@ export const browserBiometrics: Biometrics = {
 export const browserScreenCapture: ScreenCapture = {
   prevent: async () => undefined,
   allow: async () => undefined,
+  setAppSwitcherProtection: async () => undefined,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { HOUR_MS } from '../format/dates';
 import type { ManagementClient } from './managementClient';
 import type { ProjectClient } from './projectClient';
 
@@ -54,4 +55,13 @@ export type LifecycleCommand = 'pause' | 'restore' | 'restart';
 
 export function sendLifecycleCommand(client: ProjectClient, command: LifecycleCommand): Promise<unknown> {
   return client.management.request({ method: 'POST', path: `${client.path}/${command}` }, z.unknown());
+}
+
+// Wide enough for a phone whose clock is somewhat wrong.
+const MAX_NEW_PROJECT_AGE_MS = HOUR_MS;
+
+/** The platform reports a project as UNKNOWN between its creation and the start of provisioning. */
+export function resolveNewProjectStatus(project: Project, nowMs: number): Project {
+  const isNew = Math.abs(nowMs - Date.parse(project.createdAt)) < MAX_NEW_PROJECT_AGE_MS;
+  return isNew && project.wireStatus === 'UNKNOWN' ? { ...project, wireStatus: 'COMING_UP' } : project;
 }

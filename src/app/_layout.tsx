@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { SheetHost } from '../components/SheetHost';
+import { LockGate } from '../screens/lock/LockGate';
 import { AppShell } from '../screens/shell/AppShell';
 import { RootStack } from '../screens/shell/RootStack';
 import { RejectedTokenPrompt } from '../screens/tokens/ReplaceTokenSheet';
@@ -11,11 +12,13 @@ export const unstable_settings = { anchor: 'index' };
 export default function RootLayout(): ReactElement {
   return (
     <AppShell>
-      <SheetHost>
-        <RootStack />
-        <ConfirmationSheet />
-        <RejectedTokenPrompt />
-      </SheetHost>
+      <LockGate>
+        <SheetHost>
+          <RootStack />
+          <ConfirmationSheet />
+          <RejectedTokenPrompt />
+        </SheetHost>
+      </LockGate>
     </AppShell>
   );
 }

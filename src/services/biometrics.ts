@@ -19,6 +19,8 @@ export const expoBiometrics: Biometrics = {
       promptMessage: reason,
       cancelLabel: 'Cancel',
       disableDeviceFallback: !allowsPasscode,
+      // An empty label hides the iOS passcode button, which does nothing without the device fallback.
+      fallbackLabel: allowsPasscode ? undefined : '',
     });
     if (result.success) return 'success';
     if (result.error === 'lockout') return 'locked_out';

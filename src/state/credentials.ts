@@ -8,11 +8,13 @@ import {
   writeToken,
   type Credential,
 } from '../persistence/credentials';
+import { deleteOrphanedRows } from '../persistence/credentialRows';
 import { deleteProjectKeys } from '../persistence/projectKeys';
+import { getSecureRecords } from '../persistence/secureRecords';
 import type { AppServices } from '../services/appServices';
 import { defineStore } from './defineStore';
 import { getPreferences, setPreference } from './preferences';
-import { getQueryClient, queryKeys } from './queryClient';
+import { getQueryClient, matchCredentialQueries, queryKeys } from './queryClient';
 import { endSession, getSession, startSession } from './session';
 
 const { getStore, useSelector } = defineStore<{ credentials: Credential[] }>({ credentials: [] });
@@ -21,7 +23,7 @@ export function useCredentials(): Credential[] {
   return useSelector((state) => state.credentials);
 }
 
-function getCredentials(services: AppServices): Credential[] {
+export function getCredentials(services: AppServices): Credential[] {
   return getStore(services).getState().credentials;
 }
 
@@ -30,7 +32,7 @@ async function saveCredentials(services: AppServices, credentials: Credential[])
   getStore(services).setState({ credentials });
 }
 
-async function activateCredential(services: AppServices, credential: Credential): Promise<void> {
+export async function activateCredential(services: AppServices, credential: Credential): Promise<void> {
   // A missing token is sent as an empty one, so that the platform's 401 opens the replacement prompt.
   const token = (await readToken(services, credential)) ?? '';
   await setPreference(services, 'activeCredentialId', credential.id);
@@ -40,6 +42,9 @@ async function activateCredential(services: AppServices, credential: Credential)
 export async function loadCredentials(services: AppServices): Promise<void> {
   const credentials = await readCredentials(services);
   getStore(services).setState({ credentials });
+  // A query or a draft save that was in flight during a deletion can leave a row behind.
+  await deleteOrphanedRows(services.database, credentials);
+
   const { activeCredentialId } = getPreferences(services);
   const activeCredential = credentials.find(({ id }) => id === activeCredentialId) ?? credentials[0];
   if (activeCredential) await activateCredential(services, activeCredential);
@@ -81,4 +86,31 @@ export async function replaceToken(services: AppServices, credential: Credential
   if (getSession(services)?.credentialId === credential.id) startSession(services, credential.id, token);
   // The new token may have fewer permissions, so it does not inherit the keys that the old one revealed.
   await deleteProjectKeys(services, credential.id);
+}
+
+export function renameCredential(services: AppServices, credentialId: string, nickname: string): Promise<void> {
+  const credentials = getCredentials(services).map((credential) =>
+    credential.id === credentialId ? { ...credential, nickname } : credential,
+  );
+  return saveCredentials(services, credentials);
+}
+
+/** Deletes the tokens with everything stored for them. The first remaining token replaces a deleted active one. */
+export async function deleteCredentials(services: AppServices, credentialIds: string[]): Promise<void> {
+  const remainingCredentials = getCredentials(services).filter(({ id }) => !credentialIds.includes(id));
+  const [nextCredential] = remainingCredentials;
+
+  // The session ends first, so that a late response cannot store a key after the deletion.
+  if (credentialIds.some((id) => id === getSession(services)?.credentialId)) {
+    if (nextCredential) await activateCredential(services, nextCredential);
+    else endSession(services);
+    await setPreference(services, 'lastProjectRef', null);
+  }
+
+  for (const credentialId of credentialIds) {
+    await getSecureRecords(services).deleteByPrefix(getCredentialKeyPrefix(credentialId));
+    getQueryClient(services).removeQueries(matchCredentialQueries(credentialId));
+  }
+  await deleteOrphanedRows(services.database, remainingCredentials);
+  await saveCredentials(services, remainingCredentials);
 }

@@ -2,6 +2,7 @@ import { getDatabaseVersion, migrateDatabase } from '../persistence/migrations';
 import { attachProjectCache } from '../persistence/projectCache';
 import { getSecureRecords } from '../persistence/secureRecords';
 import type { AppServices } from '../services/appServices';
+import { initializeLock } from './autoLock';
 import { loadCredentials } from './credentials';
 import { loadEntitlement } from './entitlement';
 import { loadPreferences } from './preferences';
@@ -15,6 +16,7 @@ export async function initializeApp(services: AppServices): Promise<void> {
   await migrateDatabase(services.database);
   await loadPreferences(services);
   await Promise.all([
+    initializeLock(services),
     loadCredentials(services),
     loadEntitlement(services),
     attachProjectCache(getQueryClient(services), services.cacheStore),

@@ -1,3 +1,5 @@
+import { createContext } from 'react';
+
 import type { AppServices } from '../services/appServices';
 import { defineStore } from './defineStore';
 
@@ -5,6 +7,9 @@ export const { getStore: getLockStatusStore, useSelector: useLockStatus } = defi
   isLocked: false,
   systemPromptCount: 0,
 });
+
+/** True for the screens and sheets that the lock screen or a PIN prompt covers. */
+export const IsBehindLockContext = createContext(false);
 
 /** Wraps a file picker, share sheet or biometric prompt, which takes the app out of the foreground without the user leaving. */
 export async function runSystemPrompt<Result>(

@@ -16,5 +16,6 @@ export function createFakeScreenCapture() {
     isPrevented: () => activeKeys.size > 0,
     prevent: async (key: string) => void activeKeys.add(key),
     allow: async (key: string) => void activeKeys.delete(key),
+    setAppSwitcherProtection: jest.fn(async () => undefined),
   };
 }
