@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { StandInContext } from './context';
+import { recordExchanges } from './middleware/contractRecording';
 import { injectFaults, type Fault } from './middleware/faults';
 import { allowBrowserPreview, requireLoopback } from './middleware/networkAccess';
 import { recordRequests, type RecordedRequest } from './middleware/requestLog';
@@ -23,6 +24,10 @@ export function createApp(context: StandInContext, { isLan, faults, requests }: 
   if (!isLan) app.route('/control', createControlRouter(faults, requests));
   app.use(recordRequests(requests, context.mode === 'dev' ? DEV_REQUEST_LOG_SIZE : Infinity));
   app.use(injectFaults(context, faults));
+  const recordingDirectory = process.env.CONTRACT_RECORDING_DIRECTORY;
+  if (recordingDirectory && context.mode === 'test') {
+    app.use('/:version{v\\d}/*', recordExchanges(context.state, recordingDirectory));
+  }
   app.route('/', createPlatformRouter(context));
 
   app.notFound((c) => c.json({ message: `Cannot ${c.req.method} ${c.req.path}` }, 404));
