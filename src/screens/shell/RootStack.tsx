@@ -23,7 +23,7 @@ export function RootStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={session !== null}>
         <Stack.Screen name="index" />
-        <Stack.Screen name="projects/[projectRef]" />
+        <Stack.Screen name="projects" />
         <Stack.Screen name="paywall" />
       </Stack.Protected>
       <Stack.Protected guard={session === null}>
