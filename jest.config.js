@@ -29,7 +29,6 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...nodeProject, displayName: 'logic', testMatch: ['**/__tests__/**/*.test.ts', '!**/*.database.test.ts'] },
     { ...nodeProject, displayName: 'database', testMatch: ['**/__tests__/**/*.database.test.ts'] },

@@ -1,4 +1,5 @@
 Object.assign(globalThis, globalThis.nodeGlobals);
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 require('react-native-gesture-handler/jestSetup');
 

@@ -12,7 +12,6 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       TextDecoder,
       ReadableStream,
       structuredClone,
-      performance,
     };
   }
 };

@@ -1,6 +1,6 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 
 import { PROJECT_REFS } from '../dev/server/seed/projectRefs';
 import { startStandIn, type StandIn } from '../dev/server/standIn';
@@ -44,11 +44,12 @@ function createProcess(phone: FakePhone): AppServices {
 
 function launchApp(phone: FakePhone, url: string) {
   const services = createProcess(phone);
-  renderRouter('./src/app', {
-    initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
-  jest.useRealTimers();
+  // renderRouter would install fake timers, which real requests to the stand-in cannot run under.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('./src/app')} location={url} />
+    </ServicesContext>,
+  );
   return services;
 }
 

@@ -30,6 +30,7 @@ export async function createFakePhone(standInUrl: string, clock: FakeClock) {
     lifecycle: createFakeLifecycle(),
     backButton: createFakeBackButton(),
     clipboard: createFakeClipboard(),
+    appearance: { setColorScheme: jest.fn() },
     haptics: { play: jest.fn() },
     hashing: nodeHashing,
     billing: createFakeBilling(clock, new MemoryStore()),
