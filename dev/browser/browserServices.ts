@@ -28,6 +28,7 @@ export const browserServices: Partial<AppServices> = {
     },
     exitApp: () => location.reload(),
   },
+  appearance: { setColorScheme: () => undefined },
   haptics: { play: () => undefined },
   biometrics: browserBiometrics,
   screenCapture: browserScreenCapture,

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { space } from '../theme';
 import { Chip } from './Chip';
-import { Field, type FieldProps } from './Field';
+import { ChipField } from './ChipField';
+import type { FieldProps } from './Field';
 
 interface MultiSelectFieldProps extends FieldProps {
   options: readonly string[];
@@ -17,14 +16,10 @@ export function MultiSelectField({ options, values, onChange, ...fieldProps }: M
   }
 
   return (
-    <Field {...fieldProps}>
-      <View style={styles.chips}>
-        {options.map((option) => (
-          <Chip key={option} label={option} isSelected={values.includes(option)} onPress={() => toggleOption(option)} />
-        ))}
-      </View>
-    </Field>
+    <ChipField {...fieldProps}>
+      {options.map((option) => (
+        <Chip key={option} label={option} isSelected={values.includes(option)} onPress={() => toggleOption(option)} />
+      ))}
+    </ChipField>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

@@ -25,7 +25,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
 
   function leave(navigate = goBack): void {
     isLeavingRef.current = true;
-    navigate();
+    // A slow save can end after the user has left.
+    if (navigation.isFocused()) navigate();
   }
 
   function discardChanges(action: NavigationAction): void {

@@ -1,3 +1,4 @@
+import type { NativeAppearance } from './appearance';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
@@ -21,6 +22,7 @@ export interface AppServices {
   lifecycle: AppLifecycle;
   backButton: BackButton;
   clipboard: Clipboard;
+  appearance: NativeAppearance;
   haptics: Haptics;
   hashing: Hashing;
   billing: Billing;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { systemAppearance } from './appearance';
 import type { AppServices } from './appServices';
 import { storeBilling } from './billing';
 import { expoBiometrics } from './biometrics';
@@ -23,6 +24,7 @@ export const phoneServices: AppServices = {
   lifecycle: systemLifecycle,
   backButton: systemBackButton,
   clipboard: expoClipboard,
+  appearance: systemAppearance,
   haptics: expoHaptics,
   hashing: expoHashing,
   billing: storeBilling,

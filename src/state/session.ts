@@ -22,6 +22,7 @@ const SIGNED_OUT_STATE: SessionState = { session: null, isTokenRejected: false, 
 
 const { getStore, useSelector } = defineStore(SIGNED_OUT_STATE);
 
+export const getSessionStore = getStore;
 export const useSessionState = useSelector;
 
 export function getSession(services: AppServices): Session | null {
