@@ -18,6 +18,7 @@ const lockConfigSchema = z.object({
 
 export type LockConfig = z.infer<typeof lockConfigSchema>;
 export type LockMode = LockConfig['mode'];
+export type PinLockMode = Extract<LockMode, 'pin' | 'both'>;
 
 export const DEFAULT_LOCK_CONFIG: LockConfig = {
   mode: 'none',
@@ -29,7 +30,7 @@ export const DEFAULT_LOCK_CONFIG: LockConfig = {
   lockedUntil: null,
 };
 
-export function acceptsPin(mode: LockMode): boolean {
+export function acceptsPin(mode: LockMode): mode is PinLockMode {
   return mode === 'pin' || mode === 'both';
 }
 

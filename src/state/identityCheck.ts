@@ -1,4 +1,4 @@
-import { acceptsBiometrics, acceptsPin } from '../persistence/lockConfig';
+import { acceptsBiometrics, acceptsPin, type PinLockMode } from '../persistence/lockConfig';
 import type { AppServices } from '../services/appServices';
 import type { AuthenticationResult } from '../services/biometrics';
 import { defineStore } from './defineStore';
@@ -8,7 +8,7 @@ import { getLockStatusStore, runSystemPrompt } from './lockStatus';
 type PromptRequest =
   | { kind: 'verify_pin'; message: string }
   /** The prompt stores the new PIN together with `mode`. */
-  | { kind: 'create_pin'; message: string; mode: 'pin' | 'both' }
+  | { kind: 'create_pin'; message: string; mode: PinLockMode }
   | { kind: 'failure'; result: 'locked_out' | 'unavailable' };
 
 export type IdentityPrompt = PromptRequest & { settle: (isSuccessful: boolean) => void };

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { Project } from '../../api/projects';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { GroupedList } from '../../components/GroupedList';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -60,6 +61,7 @@ export function ProjectList({ projects, fetchedAtMs, onRefresh }: ProjectListPro
         getKey={(project) => project.ref}
         renderItem={(project) => <ProjectRow project={project} />}
         onRefresh={() => Promise.all([onRefresh(), organizationsQuery.refetch()])}
+        extraBottomPadding={FLOATING_BUTTON_CLEARANCE}
         empty={
           projects.length > 0 ? (
             <NoMatchState noun="projects" onClear={clearFilters} />
@@ -67,7 +69,7 @@ export function ProjectList({ projects, fetchedAtMs, onRefresh }: ProjectListPro
             <EmptyState
               icon="albums-outline"
               title="No projects yet"
-              message="Projects that this token can access show up here."
+              message="Create one, or switch to a token that has access to yours."
             />
           )
         }

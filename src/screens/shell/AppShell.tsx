@@ -36,6 +36,8 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
     }
   }, [services, startupState]);
 
+  useEffect(() => services.appearance.setColorScheme(appearance), [services, appearance]);
+
   const isReady = startupState === 'ready';
   useEffect(() => (isReady ? startConnectionMonitor(services) : undefined), [services, isReady]);
   useEffect(() => (isReady ? startEntitlementMonitor(services) : undefined), [services, isReady]);

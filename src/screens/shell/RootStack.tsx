@@ -24,7 +24,13 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={session !== null}>
         <Stack.Screen name="index" />
         <Stack.Screen name="projects" />
+        <Stack.Screen name="new-project" />
         <Stack.Screen name="paywall" />
+        <Stack.Screen name="settings/index" />
+        <Stack.Screen name="settings/licenses" />
+        <Stack.Screen name="settings/privacy" />
+        <Stack.Screen name="tokens/index" />
+        <Stack.Screen name="tokens/new" />
       </Stack.Protected>
       <Stack.Protected guard={session === null}>
         <Stack.Screen name="token-setup" />

@@ -5,18 +5,15 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { FormTextField } from '../../components/FormTextField';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { ExitPrompt } from '../../navigation/ExitPrompt';
 import { useServices } from '../../services/ServicesContext';
 import { addCredential } from '../../state/credentials';
 import { createStyles, size, space } from '../../theme';
-import { TokenField } from './TokenField';
-import { TokenHelpLink } from './TokenHelpLink';
+import { NewTokenFields } from './NewTokenFields';
+import { DEFAULT_NICKNAME } from './tokenForm';
 import { useTokenForm } from './useTokenForm';
-
-const DEFAULT_NICKNAME = 'My token';
 
 export function TokenSetupScreen(): ReactElement {
   const styles = useStyles();
@@ -48,16 +45,7 @@ export function TokenSetupScreen(): ReactElement {
               Fix data, help users and watch logs. Your token stays encrypted on this phone.
             </Text>
           </View>
-          <TokenField form={form} />
-          <FormTextField
-            control={form.control}
-            name="nickname"
-            label="Nickname"
-            placeholder={DEFAULT_NICKNAME}
-            autoCapitalize="words"
-            onSubmitEditing={form.submit}
-          />
-          <TokenHelpLink />
+          <NewTokenFields form={form} defaultNickname={DEFAULT_NICKNAME} />
         </ScrollBody>
       </View>
       <ExitPrompt />

@@ -10,6 +10,7 @@ export interface TokenForm {
   submit: () => void;
   pasteToken: () => void;
   isPending: boolean;
+  isSaved: boolean;
   error: Error | null;
 }
 
@@ -20,7 +21,7 @@ export function useTokenForm(saveToken: (values: TokenFormValues) => Promise<voi
     resolver: zodResolver(tokenFormSchema),
     defaultValues: { token: '', nickname: '' },
   });
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: saveToken,
     gcTime: 0,
     networkMode: 'always',
@@ -30,8 +31,9 @@ export function useTokenForm(saveToken: (values: TokenFormValues) => Promise<voi
   return {
     control,
     isPending,
+    isSaved: isSuccess,
     error,
     submit: () => void handleSubmit((values) => isPending || mutate(values))(),
-    pasteToken: async () => setValue('token', await clipboard.readText(), { shouldValidate: true }),
+    pasteToken: async () => setValue('token', await clipboard.readText(), { shouldValidate: true, shouldDirty: true }),
   };
 }

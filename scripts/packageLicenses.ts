@@ -1,0 +1,37 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = path.join(__dirname, '..');
+
+export const LICENSES_PATH = path.join(ROOT_DIRECTORY, 'src/screens/settings/licenses.generated.json');
+
+interface PackageLicense {
+  name: string;
+  license: string;
+  /** Empty when the package ships no license file. */
+  text: string;
+}
+
+function readManifest(directory: string): { license: string; dependencies: Record<string, string> } {
+  return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
+}
+
+/** Joins the hard-wrapped lines of each paragraph, so that the text wraps at a phone's width. */
+function unwrapParagraphs(text: string): string {
+  const paragraphs = text.trim().split(/\n\s*\n/);
+  return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
+}
+
+function readPackageLicense(name: string): PackageLicense {
+  const directory = path.join(ROOT_DIRECTORY, 'node_modules', name);
+  const texts = readdirSync(directory)
+    .filter((fileName) => /licen[cs]e/i.test(fileName))
+    .sort()
+    .map((fileName) => unwrapParagraphs(readFileSync(path.join(directory, fileName), 'utf8')));
+  return { name, license: readManifest(directory).license, text: texts.join('\n\n') };
+}
+
+/** The licenses of the installed `dependencies` of package.json. */
+export function readPackageLicenses(): PackageLicense[] {
+  return Object.keys(readManifest(ROOT_DIRECTORY).dependencies).sort().map(readPackageLicense);
+}
