@@ -88,5 +88,5 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export async function confirmAction(page: Page, actionLabel: string) {
   await page.getByLabel('Type to confirm').fill('confirm');
-  await tapButton(page, actionLabel);
+  await page.getByRole('dialog').getByRole('button', { name: actionLabel, exact: true }).tap();
 }
