@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.lg,
     paddingHorizontal: space.xxl,
-    paddingVertical: 2 * space.xxxl,
+    paddingVertical: space.xxxl,
   },
   text: { gap: space.xs },
 });

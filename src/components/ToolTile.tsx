@@ -48,6 +48,6 @@ export function ToolTileRow({ children }: { children: ReactNode }): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   touchArea: { flex: 1 },
-  tile: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.md },
-  iconLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tile: { gap: space.xs, padding: space.md, paddingRight: space.xs },
+  iconLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingRight: space.sm },
 });

@@ -39,5 +39,6 @@ export function elevateManagedStatements(sql: string): string {
 /** Converts PostgreSQL's one-based code point `position` in `elevatedSql` to an index in the original text. */
 export function getOriginalIndex(elevatedSql: string, position: number): number {
   const precedingText = [...elevatedSql].slice(0, position - 1).join('');
-  return precedingText.replaceAll(ENTER_TABLE_OWNER, '').replaceAll(LEAVE_TABLE_OWNER, '').length;
+  // postgres-meta uses the code point count as a UTF-16 index without converting it, so the stand-in does too.
+  return [...precedingText.replaceAll(ENTER_TABLE_OWNER, '').replaceAll(LEAVE_TABLE_OWNER, '')].length;
 }

@@ -36,10 +36,9 @@ export function buildPolicyCatalogQuery(schemaName: string): SqlStatement {
         class.relrowsecurity as "hasRowSecurity",
         pg_has_role(class.relowner, 'USAGE') as "isOwned",
         exists (
-          select from pg_catalog.pg_roles api_role
-          where api_role.rolname in ('anon', 'authenticated')
-            and (has_any_column_privilege(api_role.oid, class.oid, 'SELECT, INSERT, UPDATE')
-              or has_table_privilege(api_role.oid, class.oid, 'DELETE'))
+          select from unnest(array['anon', 'authenticated']::regrole[]) api_role
+          where has_any_column_privilege(api_role::oid, class.oid, 'SELECT, INSERT, UPDATE')
+            or has_table_privilege(api_role::oid, class.oid, 'DELETE')
         ) as "hasApiGrant",
         (
           select coalesce(json_agg(json_build_object(
