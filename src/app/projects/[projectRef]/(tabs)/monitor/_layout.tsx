@@ -1,0 +1,3 @@
+export { MonitorTabs as default } from '../../../../../navigation/MonitorTabs';
+
+export const unstable_settings = { anchor: 'logs' };

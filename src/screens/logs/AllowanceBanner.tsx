@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Toolbar } from '../../components/Toolbar';
+
+/** Explains a 402 from the logs endpoint. */
+export function AllowanceBanner({ onRetry }: { onRetry: () => unknown }): ReactElement {
+  return (
+    <Toolbar>
+      <Banner
+        icon="card-outline"
+        tone="error"
+        title="Log allowance used up"
+        message="This organization has used its allowance for log queries, so logs have stopped. Check its usage and billing."
+        action={{ label: 'Retry', onPress: () => onRetry() }}
+      />
+    </Toolbar>
+  );
+}
