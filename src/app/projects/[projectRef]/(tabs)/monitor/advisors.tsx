@@ -1,0 +1,1 @@
+export { AdvisorsScreen as default } from '../../../../../screens/advisors/AdvisorsScreen';
