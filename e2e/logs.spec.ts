@@ -50,6 +50,9 @@ test('look back searches the database log on the server', async ({ page, openApp
   await page.getByRole('radio', { name: 'Last hour' }).tap();
 
   await expect(getVisibleText(page, /^Last hour · \d+ entries$/)).toBeVisible();
-  await page.getByRole('button', { name: /ERROR .*customers_email_key/ }).first().tap();
+  await page
+    .getByRole('button', { name: /ERROR .*customers_email_key/ })
+    .first()
+    .tap();
   await expect(page.getByText(/insert into customers/)).toBeVisible();
 });

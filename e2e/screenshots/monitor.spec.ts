@@ -77,7 +77,10 @@ test('metrics', async ({ page, openApp, executeSql }) => {
   await tapButton(page, /pg_sleep/);
   await captureScreen(page, 'metrics-session');
   await tapButton(page, 'Cancel query');
-  await page.getByRole('button', { name: /calls · / }).first().tap();
+  await page
+    .getByRole('button', { name: /calls · / })
+    .first()
+    .tap();
   await captureScreen(page, 'metrics-statement');
 });
 

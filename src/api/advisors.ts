@@ -19,7 +19,9 @@ const findingSchema = z.object({
   detail: sentenceSchema,
   /** Usually the address of the documentation. */
   remediation: sentenceSchema,
-  metadata: z.object({ schema: z.string().nullish(), name: z.string().nullish(), type: z.string().nullish() }).nullish(),
+  metadata: z
+    .object({ schema: z.string().nullish(), name: z.string().nullish(), type: z.string().nullish() })
+    .nullish(),
 });
 
 export type Finding = z.infer<typeof findingSchema>;

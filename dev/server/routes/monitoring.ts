@@ -25,7 +25,9 @@ export function createMonitoringRouter({ databases, now }: StandInContext): Hono
   router.get('/config/disk/util', (c) => c.json(getDiskUsage(c.var.project, now())));
 
   for (const category of ['security', 'performance'] as const) {
-    router.get(`/advisors/${category}`, async (c) => c.json({ lints: await listFindings(databases, c.var.project, category) }));
+    router.get(`/advisors/${category}`, async (c) =>
+      c.json({ lints: await listFindings(databases, c.var.project, category) }),
+    );
   }
 
   return router;

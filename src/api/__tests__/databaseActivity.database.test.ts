@@ -53,7 +53,10 @@ describe('running queries', () => {
   it('names the backend that blocks a statement', async () => {
     const blocker = await startStatement('lock table stock; select pg_sleep(50)');
 
-    const blocked = await startStatement('update stock set quantity = 9', ({ blockingPids }) => blockingPids.length > 0);
+    const blocked = await startStatement(
+      'update stock set quantity = 9',
+      ({ blockingPids }) => blockingPids.length > 0,
+    );
 
     expect(blocked.backend.blockingPids).toEqual([blocker.backend.pid]);
     await signalBackend(project.client, 'cancel', blocker.backend);
@@ -78,7 +81,9 @@ describe('slow statements', () => {
   });
 
   it('finds the statistics in a schema whose name needs quoting', async () => {
-    await executeAdminSql('create schema "Query Stats"; alter view extensions.pg_stat_statements set schema "Query Stats"');
+    await executeAdminSql(
+      'create schema "Query Stats"; alter view extensions.pg_stat_statements set schema "Query Stats"',
+    );
 
     const statements = await fetchSlowStatements(project.client, 'mean');
 

@@ -87,7 +87,10 @@ describe('the request budget', () => {
 
   it('polls every 5 s while the headers leave room', async () => {
     const headers = { 'X-RateLimit-Limit': '30', 'X-RateLimit-Remaining': '29', 'X-RateLimit-Reset': '60' };
-    standIn.addFault({ path: '/logs', effect: { status: 200, body: { result: [] }, headers: { ...headers, Date: '' } } });
+    standIn.addFault({
+      path: '/logs',
+      effect: { status: 200, body: { result: [] }, headers: { ...headers, Date: '' } },
+    });
 
     expect(new Set(await simulatePolling(MINUTE_MS))).toEqual(new Set([5000]));
   });
@@ -142,12 +145,15 @@ describe('the time window', () => {
     expect(await fetchEntries('api', undefined, DAY_MS)).toHaveLength(1);
   });
 
-  it.each([HOUR_MS, -HOUR_MS])("follows the platform's time when the phone's clock is off by %d ms", async (errorMs) => {
-    phoneClockErrorMs = errorMs;
-    addRecords(...createGetRecords('/rest/v1/orders', nowMs));
+  it.each([HOUR_MS, -HOUR_MS])(
+    "follows the platform's time when the phone's clock is off by %d ms",
+    async (errorMs) => {
+      phoneClockErrorMs = errorMs;
+      addRecords(...createGetRecords('/rest/v1/orders', nowMs));
 
-    expect(await fetchEntries()).toHaveLength(1);
-  });
+      expect(await fetchEntries()).toHaveLength(1);
+    },
+  );
 });
 
 describe('entries', () => {
@@ -194,7 +200,9 @@ describe('entries', () => {
 
 describe('filters on the server', () => {
   it('finds an error that is older than a full page', async () => {
-    const laterRecords = Array.from({ length: 600 }, (_, index) => createGetRecords('/rest/v1/products', nowMs - index));
+    const laterRecords = Array.from({ length: 600 }, (_, index) =>
+      createGetRecords('/rest/v1/products', nowMs - index),
+    );
     addRecords(...createGetRecords('/rest/v1/orders', nowMs - 59 * MINUTE_MS, 503), ...laterRecords.flat());
 
     expect(await fetchEntries('api', { level: 'error', searchText: '' }, HOUR_MS)).toMatchObject([{ status: '503' }]);

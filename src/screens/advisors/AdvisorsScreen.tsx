@@ -21,9 +21,13 @@ const CATEGORIES = [
 
 /** The checks read the catalog, so DDL invalidates them, and they run again when the user returns from a fix. */
 function useFindings(category: AdvisorCategory): UseQueryResult<Finding[]> {
-  return useProjectQuery(['catalog', 'advisors', category], (client, signal) => fetchFindings(client, category, signal), {
-    enabled: useIsScreenVisible(),
-  });
+  return useProjectQuery(
+    ['catalog', 'advisors', category],
+    (client, signal) => fetchFindings(client, category, signal),
+    {
+      enabled: useIsScreenVisible(),
+    },
+  );
 }
 
 export function AdvisorsScreen(): ReactElement {
@@ -44,7 +48,9 @@ export function AdvisorsScreen(): ReactElement {
         getKey={(finding) => String(findings.indexOf(finding))}
         renderItem={(finding) => (
           <ListRow
-            leading={<IconTile icon={LEVEL_APPEARANCES[finding.level].icon} tone={LEVEL_APPEARANCES[finding.level].tone} />}
+            leading={
+              <IconTile icon={LEVEL_APPEARANCES[finding.level].icon} tone={LEVEL_APPEARANCES[finding.level].tone} />
+            }
             title={finding.title}
             metadata={getFindingSubject(finding)}
             onPress={() => setSelectedFinding(finding)}

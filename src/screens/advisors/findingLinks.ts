@@ -40,7 +40,8 @@ export function getFindingLink(projectRef: string, { name: checkName, metadata }
   }
   if (PROVIDER_CHECKS.includes(checkName)) return { label: 'Open providers', href: routes.providers(projectRef) };
   if (logSource) return { label: 'Open logs', href: routes.logs(projectRef, logSource) };
-  if (checkName === 'db_connection_limit_reached') return { label: 'Open metrics', href: buildProjectRoute(projectRef, 'monitor/metrics') };
+  if (checkName === 'db_connection_limit_reached')
+    return { label: 'Open metrics', href: buildProjectRoute(projectRef, 'monitor/metrics') };
   if (HEALTH_CHECK.test(checkName)) return { label: 'Open overview', href: routes.overview(projectRef) };
   return { label: 'Open in dashboard', url: `https://supabase.com/dashboard/project/${projectRef}/advisors` };
 }

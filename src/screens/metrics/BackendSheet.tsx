@@ -79,7 +79,9 @@ export function BackendSheet({ backend, onClose }: { backend: Backend; onClose: 
       <Group>
         <DetailRow label="Role" value={backend.roleName} />
         {backend.applicationName !== '' && <DetailRow label="Application" value={backend.applicationName} />}
-        {backend.blockingPids.length > 0 && <DetailRow label="Blocked by pid" value={backend.blockingPids.join(', ')} />}
+        {backend.blockingPids.length > 0 && (
+          <DetailRow label="Blocked by pid" value={backend.blockingPids.join(', ')} />
+        )}
       </Group>
       <Text variant="label" color="onSurfaceMuted">
         {getExplanation(backend)}

@@ -22,7 +22,9 @@ export function RunningQueries(): ReactElement {
   function renderRows(): ReactNode {
     if (!query.data) return query.isLoading ? <StatementRowSkeleton /> : <ListRow title="Unavailable" />;
     if (backends.length === 0) {
-      return <ListRow icon="checkmark" title="Nothing is running" description="Slow and blocked queries show up here." />;
+      return (
+        <ListRow icon="checkmark" title="Nothing is running" description="Slow and blocked queries show up here." />
+      );
     }
     return sortByBlockedCount(backends)
       .slice(0, MAX_ROW_COUNT)
@@ -41,7 +43,11 @@ export function RunningQueries(): ReactElement {
     <>
       <Group
         title={backends.length > 0 ? `Running queries · ${backends.length}` : 'Running queries'}
-        footer={backends.length > MAX_ROW_COUNT ? `Showing ${MAX_ROW_COUNT}: those that block others, then the oldest.` : undefined}
+        footer={
+          backends.length > MAX_ROW_COUNT
+            ? `Showing ${MAX_ROW_COUNT}: those that block others, then the oldest.`
+            : undefined
+        }
       >
         {renderRows()}
       </Group>

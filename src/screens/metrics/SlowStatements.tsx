@@ -49,7 +49,9 @@ export function SlowStatements(): ReactElement {
       );
     }
     if (query.data.length === 0) {
-      return <ListRow icon="timer-outline" title="No statements yet" description="They show up here once they have run." />;
+      return (
+        <ListRow icon="timer-outline" title="No statements yet" description="They show up here once they have run." />
+      );
     }
     return query.data.map((statement, index) => (
       <StatementRow
@@ -82,7 +84,11 @@ export function SlowStatements(): ReactElement {
 
 function StatementSheet({ statement, onClose }: { statement: SlowStatement; onClose: () => void }): ReactElement {
   return (
-    <Sheet title="Statement" subtitle={`${formatQuantity(statement.callCount, 'call')} · ${statement.roleName}`} onClose={onClose}>
+    <Sheet
+      title="Statement"
+      subtitle={`${formatQuantity(statement.callCount, 'call')} · ${statement.roleName}`}
+      onClose={onClose}
+    >
       <CodeBox code={statement.query} copyLabel="Copy statement" />
       <Group>
         <DetailRow label="Average call" value={formatCallDuration(statement.meanMs)} />

@@ -29,7 +29,12 @@ export function TrendLine({ label, fractions, threshold, color }: TrendLineProps
 
   return (
     <View accessible role="img" aria-label={label} style={styles.container}>
-      <Svg width="100%" height={TREND_HEIGHT} viewBox={`0 0 ${VIEW_BOX_WIDTH} ${TREND_HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height={TREND_HEIGHT}
+        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${TREND_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <Line
           x2={VIEW_BOX_WIDTH}
           y1={getY(threshold)}

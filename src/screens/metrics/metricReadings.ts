@@ -60,7 +60,8 @@ export function getCpuReading(history: History<HostSample>): MetricReading | nul
   const trend = computeCpuTrend(history);
   const utilization = trend.at(-1);
   const load = history.at(-1)?.sample.loadAverage?.toFixed(2);
-  if (utilization !== undefined) return { figure: formatPercentage(utilization), caption: load ? `load ${load}` : '', trend };
+  if (utilization !== undefined)
+    return { figure: formatPercentage(utilization), caption: load ? `load ${load}` : '', trend };
   return load === undefined ? null : { figure: load, caption: 'load, measuring %', trend };
 }
 

@@ -21,7 +21,14 @@ interface UsageChartProps {
 }
 
 /** A plot with its dates. Each day has a column of equal width, which a touch or a screen reader's swipe selects. */
-export function UsageChart({ label, points, shape, selectedDay, describePoint, onSelect }: UsageChartProps): ReactElement {
+export function UsageChart({
+  label,
+  points,
+  shape,
+  selectedDay,
+  describePoint,
+  onSelect,
+}: UsageChartProps): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const columnWidth = width / points.length;
@@ -83,6 +90,12 @@ const useStyles = createStyles(({ colors }) => ({
   touchArea: { height: CHART_HEIGHT },
   // Without pointer events, `locationX` is always relative to the touch area.
   plot: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'none' },
-  selection: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.tile / 2, backgroundColor: colors.outline },
+  selection: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: radius.tile / 2,
+    backgroundColor: colors.outline,
+  },
   dates: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

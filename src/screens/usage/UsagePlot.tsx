@@ -41,7 +41,10 @@ export function UsagePlot({ points, shape, width, height }: UsagePlotProps): Rea
       <BarChart
         {...sharedProps}
         // The minimum height draws a known zero as a stub, so that it differs from a gap.
-        data={points.map(({ value }) => ({ value: value ?? 0, frontColor: value === null ? 'transparent' : colors.accent }))}
+        data={points.map(({ value }) => ({
+          value: value ?? 0,
+          frontColor: value === null ? 'transparent' : colors.accent,
+        }))}
         minHeight={space.xxs}
         barWidth={barWidth}
         barBorderRadius={space.xxs}

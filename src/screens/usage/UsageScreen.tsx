@@ -28,7 +28,12 @@ export function UsageScreen(): ReactElement {
     <MonitorScreen section="usage">
       <ChipRow>
         {DAY_COUNTS.map((count) => (
-          <Chip key={count} label={`${count} days`} isSelected={count === dayCount} onPress={() => setDayCount(count)} />
+          <Chip
+            key={count}
+            label={`${count} days`}
+            isSelected={count === dayCount}
+            onPress={() => setDayCount(count)}
+          />
         ))}
       </ChipRow>
       <ScrollBody onRefresh={() => queryClient.invalidateQueries({ queryKey: getQueryKey(['usage']) })}>
@@ -42,7 +47,12 @@ export function UsageScreen(): ReactElement {
           formatDayValue={formatCount}
           gapExplanation="The platform keeps at most 7 days. This phone saves each day it sees."
         />
-        <SizeCard title="Database size" meterId="database_size" statement={buildDatabaseSizeQuery()} dayCount={dayCount} />
+        <SizeCard
+          title="Database size"
+          meterId="database_size"
+          statement={buildDatabaseSizeQuery()}
+          dayCount={dayCount}
+        />
         <UsageCard
           title="Egress"
           kind="counter"

@@ -5,5 +5,7 @@ export function buildDatabaseSizeQuery(): SqlStatement {
 }
 
 export function buildStorageSizeQuery(): SqlStatement {
-  return { query: `select coalesce(sum((metadata ->> 'size')::numeric), 0)::float8 as "byteCount" from storage.objects` };
+  return {
+    query: `select coalesce(sum((metadata ->> 'size')::numeric), 0)::float8 as "byteCount" from storage.objects`,
+  };
 }

@@ -18,7 +18,9 @@ describe('the link of a finding', () => {
     'auth_rls_initplan',
     'multiple_permissive_policies',
   ])("leads from %s to the table's policies", (name) => {
-    expect(getFindingLink('shop', createFinding(name, tableMetadata))).toMatchObject({ href: routes.tablePolicies('shop', table) });
+    expect(getFindingLink('shop', createFinding(name, tableMetadata))).toMatchObject({
+      href: routes.tablePolicies('shop', table),
+    });
   });
 
   it.each([
@@ -34,7 +36,9 @@ describe('the link of a finding', () => {
   });
 
   it.each(['auth_password_policy_missing', 'future_check'])('leads from %s to the dashboard', (name) => {
-    expect(getFindingLink('shop', createFinding(name))).toMatchObject({ url: expect.stringContaining('/project/shop/') });
+    expect(getFindingLink('shop', createFinding(name))).toMatchObject({
+      url: expect.stringContaining('/project/shop/'),
+    });
   });
 });
 

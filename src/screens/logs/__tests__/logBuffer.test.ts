@@ -29,8 +29,16 @@ function simulatePolls(arrivals: Arrival[], pollTimes: number[]): LogBuffer {
   }));
   return pollTimes.reduce((buffer, nowMs) => {
     const startMs = getPollStartMs(buffer, nowMs);
-    const visibleRecords = records.filter(({ entry, ingestedAtMs }) => ingestedAtMs <= nowMs && entry.timestampMs >= startMs);
-    return mergePage(buffer, createLogPage(visibleRecords.map(({ entry }) => entry), nowMs));
+    const visibleRecords = records.filter(
+      ({ entry, ingestedAtMs }) => ingestedAtMs <= nowMs && entry.timestampMs >= startMs,
+    );
+    return mergePage(
+      buffer,
+      createLogPage(
+        visibleRecords.map(({ entry }) => entry),
+        nowMs,
+      ),
+    );
   }, EMPTY_BUFFER);
 }
 
@@ -82,7 +90,9 @@ describe('gap markers', () => {
 
         const { entries, gaps } = simulatePolls([{ timestampMs: 0, delayMs: 0 }, ...burst], [0, 5000, 10_000]);
 
-        const tailIds = insertGaps(entries, gaps).slice(LOG_PAGE_SIZE).map(({ id }) => id);
+        const tailIds = insertGaps(entries, gaps)
+          .slice(LOG_PAGE_SIZE)
+          .map(({ id }) => id);
         expect(tailIds).toEqual([expect.stringMatching(/^gap/), 'entry-0']);
       }),
       PROPERTY_OPTIONS,
@@ -113,7 +123,9 @@ describe('gap markers', () => {
   });
 
   it('drops a marker with the entries around it', () => {
-    const pages = Array.from({ length: 20 }, (_, index) => createLogPage(createEntries(600, index * 1000), index * 1000));
+    const pages = Array.from({ length: 20 }, (_, index) =>
+      createLogPage(createEntries(600, index * 1000), index * 1000),
+    );
 
     expect(pages.reduce(mergePage, EMPTY_BUFFER).gaps).toHaveLength(BUFFER_CAPACITY / LOG_PAGE_SIZE);
   });
@@ -126,7 +138,11 @@ describe('the buffer', () => {
   );
 
   it('keeps the newest 1,000 entries', () => {
-    expect(getVisibleIds(fullBuffer)).toEqual(createEntries(1000, 200).map(({ id }) => id).reverse());
+    expect(getVisibleIds(fullBuffer)).toEqual(
+      createEntries(1000, 200)
+        .map(({ id }) => id)
+        .reverse(),
+    );
   });
 
   it('keeps the objects of entries that a page repeats', () => {

@@ -22,7 +22,11 @@ describe('filtering', () => {
   });
 
   it('counts the matches of every level while one level is selected', () => {
-    expect(filterBuffer(buffer, { level: 'warn', searchText: 'rest' }).levelCounts).toEqual({ info: 1, warn: 1, error: 0 });
+    expect(filterBuffer(buffer, { level: 'warn', searchText: 'rest' }).levelCounts).toEqual({
+      info: 1,
+      warn: 1,
+      error: 0,
+    });
   });
 
   it('counts only the new entries that match the filter', () => {
@@ -68,7 +72,10 @@ describe('row text', () => {
 describe('logged statements', () => {
   it.each([
     ['statement: select 1', { prefix: 'statement', sql: 'select 1' }],
-    ['duration: 2.5 ms  execute <unnamed>: select 1', { prefix: 'duration: 2.5 ms  execute <unnamed>', sql: 'select 1' }],
+    [
+      'duration: 2.5 ms  execute <unnamed>: select 1',
+      { prefix: 'duration: 2.5 ms  execute <unnamed>', sql: 'select 1' },
+    ],
     ['canceling statement due to user request', null],
   ])('parses %j', (message, expectedStatement) => {
     expect(parseLoggedStatement(message)).toEqual(expectedStatement);

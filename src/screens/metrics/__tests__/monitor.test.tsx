@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { confirmAction, getProjectUrl, pressLabel, pressText, PROJECT_REFS, renderApp } from '../../../../test/renderApp';
+import {
+  confirmAction,
+  getProjectUrl,
+  pressLabel,
+  pressText,
+  PROJECT_REFS,
+  renderApp,
+} from '../../../../test/renderApp';
 import { DAY_MS, MINUTE_MS } from '../../../format/dates';
 import { getLockStatusStore } from '../../../state/lockStatus';
 
@@ -21,7 +28,10 @@ describe('Usage', () => {
   });
 
   it('keeps the other charts when one fails', async () => {
-    await renderApp({ url, arrange: ({ standIn }) => standIn.addFault({ path: '/meters/egress', effect: 'server_error' }) });
+    await renderApp({
+      url,
+      arrange: ({ standIn }) => standIn.addFault({ path: '/meters/egress', effect: 'server_error' }),
+    });
 
     await screen.findByText('The platform had a problem');
 
@@ -37,7 +47,9 @@ describe('Usage', () => {
   it('steps through the days with a screen reader', async () => {
     await renderApp({ url });
 
-    fireEvent(await screen.findByLabelText('Requests by day'), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    fireEvent(await screen.findByLabelText('Requests by day'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
 
     expect(screen.getByText(/^\d+ \w{3} · [\d,]+$/)).toBeOnTheScreen();
   });
@@ -61,10 +73,13 @@ describe('Metrics', () => {
     const app = await renderApp({ url });
     await screen.findByText('Nothing is running');
     const outcome = app.executeSql(SLEEP_SQL).catch((error) => error.code);
-    await waitFor(() => {
-      app.phone.clock.advance(5000);
-      expect(screen.getByText(SLEEP_SQL)).toBeOnTheScreen();
-    }, { interval: 500 });
+    await waitFor(
+      () => {
+        app.phone.clock.advance(5000);
+        expect(screen.getByText(SLEEP_SQL)).toBeOnTheScreen();
+      },
+      { interval: 500 },
+    );
     await pressText(SLEEP_SQL);
     return { ...app, outcome };
   }
@@ -97,7 +112,9 @@ describe('Metrics', () => {
 
     await act(async () => app.phone.clock.advance(2 * MINUTE_MS));
 
-    expect(fetchSpy.mock.calls.filter(([requestUrl]) => String(requestUrl).includes(PROJECT_REFS.storefront))).toEqual([]);
+    expect(fetchSpy.mock.calls.filter(([requestUrl]) => String(requestUrl).includes(PROJECT_REFS.storefront))).toEqual(
+      [],
+    );
   });
 
   it('terminates a session after the typed confirmation', async () => {

@@ -69,7 +69,10 @@ describe('a series', () => {
   });
 
   it('summarizes a counter by its total and peak', () => {
-    expect(summarizeSeries(createPoints(4, null, 6), 'counter', String)).toEqual({ figure: '10', caption: 'peak 6 a day' });
+    expect(summarizeSeries(createPoints(4, null, 6), 'counter', String)).toEqual({
+      figure: '10',
+      caption: 'peak 6 a day',
+    });
   });
 
   it('summarizes a gauge by its last known value and its change', () => {
