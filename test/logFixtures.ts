@@ -2,11 +2,11 @@ import { createRequestRecords, type LogRecord } from '../dev/server/routes/logs/
 import { convertLogRow, type LogEntry, type LogPage } from '../src/api/logs';
 import { LOG_PAGE_SIZE } from '../src/sql/logs/logQueries';
 
-type LogRow = Parameters<typeof convertLogRow>[0];
+type LogRow = Parameters<typeof convertLogRow>[1];
 
 export function createLogEntry(id: string, timestampMs: number, fields: Partial<LogRow> = {}): LogEntry {
   const defaults = { severity: '', status: '200', method: 'GET', path: '/rest/v1/products', summary: '', message: '' };
-  return convertLogRow({ id, timestamp_ms: timestampMs, level: 'info', ...defaults, ...fields });
+  return convertLogRow('api', { id, timestamp_ms: timestampMs, level: 'info', ...defaults, ...fields });
 }
 
 /** The page that the platform returns for a window that holds `entries`. */

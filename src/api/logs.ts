@@ -16,6 +16,7 @@ const CLOCK_TOLERANCE_MS = 30_000;
 
 export interface LogEntry {
   id: string;
+  source: LogSource;
   timestampMs: number;
   level: LogLevel;
   /** `severity`, `status` and `method` are empty when the entry has none. */
@@ -53,7 +54,7 @@ export interface LogDetail {
 /** Reads one project's logs within a single rate limit budget. */
 export interface LogReader {
   fetchPage(client: ProjectClient, request: LogPageRequest, signal?: AbortSignal): Promise<LogPage>;
-  fetchDetail(client: ProjectClient, source: LogSource, entry: LogEntry, signal?: AbortSignal): Promise<LogDetail>;
+  fetchDetail(client: ProjectClient, entry: LogEntry, signal?: AbortSignal): Promise<LogDetail>;
   getPollDelayMs(): number;
 }
 
@@ -72,10 +73,11 @@ const logRowSchema = z.object({
 
 const detailRowSchema = z.object({ event_message: z.string(), log_attributes: z.record(z.string(), z.unknown()) });
 
-export function convertLogRow(row: z.infer<typeof logRowSchema>): LogEntry {
+export function convertLogRow(source: LogSource, row: z.infer<typeof logRowSchema>): LogEntry {
   const { id, level, severity, status, method, path, summary, message } = row;
   return {
     id,
+    source,
     timestampMs: row.timestamp_ms,
     level,
     severity,
@@ -126,11 +128,11 @@ export function createLogReader(clock: Clock): LogReader {
     // A window from a wrong phone clock misses entries. The budget bounds the number of repetitions.
     if (correctClockOffset(response)) return fetchPage(client, request, signal);
 
-    const entries = parseAnalyticsRows(response, logRowSchema).map(convertLogRow);
+    const entries = parseAnalyticsRows(response, logRowSchema).map((row) => convertLogRow(request.source, row));
     return { entries, isFull: entries.length >= LOG_PAGE_SIZE, requestedAtMs };
   };
 
-  const fetchDetail: LogReader['fetchDetail'] = async (client, source, { id, timestampMs }, signal) => {
+  const fetchDetail: LogReader['fetchDetail'] = async (client, { id, source, timestampMs }, signal) => {
     const query = { sql: buildLogDetailQuery(source, id), ...buildWindowQuery(timestampMs - 1, timestampMs) };
     const [row] = parseAnalyticsRows(await sendQuery(client, query, signal), detailRowSchema);
     if (!row) throw new ApiError('not_found', `Log entry ${id} is no longer retained`);

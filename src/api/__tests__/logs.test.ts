@@ -188,7 +188,7 @@ describe('entries', () => {
     addPostgresRecord('x'.repeat(100_000));
     const [entry] = await fetchEntries('postgres');
 
-    expect((await reader.fetchDetail(client, 'postgres', entry)).message).toHaveLength(100_000);
+    expect((await reader.fetchDetail(client, entry)).message).toHaveLength(100_000);
   });
 
   it.each(['x', { code: 400, message: 'x' }])('rejects a 200 whose error is %j', async (error) => {

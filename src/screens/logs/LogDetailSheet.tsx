@@ -13,7 +13,7 @@ import { Sheet } from '../../components/Sheet';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { useProjectQuery } from '../../hooks/useProjectQuery';
 import { MAX_FIELD_LENGTH } from '../../sql/logs/logQueries';
-import type { LogLevel, LogSource } from '../../sql/logs/logSources';
+import type { LogLevel } from '../../sql/logs/logSources';
 import { size } from '../../theme';
 import { LEVEL_LABELS, parseLoggedStatement, SOURCE_LABELS } from './logText';
 import { useLogReader } from './useLogReader';
@@ -28,17 +28,17 @@ const LEVEL_APPEARANCES: Record<LogLevel, { icon: IconName; tone: Tone }> = {
 };
 
 interface LogDetailSheetProps {
-  source: LogSource;
   entry: LogEntry;
   onClose: () => void;
 }
 
 /** Shows what the list holds at once, and fetches the whole message and the attributes. */
-export function LogDetailSheet({ source, entry, onClose }: LogDetailSheetProps): ReactElement {
+export function LogDetailSheet({ entry, onClose }: LogDetailSheetProps): ReactElement {
+  const { source } = entry;
   const reader = useLogReader();
   const detailQuery = useProjectQuery(
     ['logs', 'detail', source, entry.id],
-    (client, signal) => reader.fetchDetail(client, source, entry, signal),
+    (client, signal) => reader.fetchDetail(client, entry, signal),
     { staleTime: Infinity },
   );
   const { data: detail, error } = detailQuery;

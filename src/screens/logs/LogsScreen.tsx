@@ -36,7 +36,7 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
   const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
-  const [selection, setSelection] = useState<{ source: LogSource; entry: LogEntry } | null>(null);
+  const [selectedEntry, setSelectedEntry] = useState<LogEntry | null>(null);
 
   const isVisible = useIsScreenVisible();
   const isOffline = useIsOffline();
@@ -91,7 +91,7 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
     source,
     filter,
     onFilterClear: () => setFilter(NO_FILTER),
-    onEntryPress: (entry: LogEntry) => setSelection({ source, entry }),
+    onEntryPress: setSelectedEntry,
   };
 
   return (
@@ -144,7 +144,7 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
           onClose={() => setIsRangeSheetOpen(false)}
         />
       )}
-      {selection && <LogDetailSheet {...selection} onClose={() => setSelection(null)} />}
+      {selectedEntry && <LogDetailSheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />}
     </View>
   );
 }
