@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import type { KeyboardTypeOptions } from 'react-native';
+
+import type { AuthConfig } from '../../api/authConfig';
+import { Group, SectionTitle } from '../../components/Group';
+import { Pill } from '../../components/Pill';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextField } from '../../components/TextField';
+import { Toolbar } from '../../components/Toolbar';
+import type { SettingValues } from './settingsForm';
+import type { Setting, SettingsPage } from './settingsPage';
+
+const KEYBOARD_TYPES = { url: 'url', host: 'url', email: 'email-address', port: 'number-pad' } as const;
+
+interface SettingProps {
+  control: Control<SettingValues>;
+  setting: Setting;
+}
+
+function getKeyboardType(setting: Setting): KeyboardTypeOptions {
+  if (setting.kind === 'integer') return 'number-pad';
+  return setting.kind === 'text' && setting.format ? KEYBOARD_TYPES[setting.format] : 'default';
+}
+
+function SettingSwitch({ control, setting }: SettingProps): ReactElement {
+  const { value, onChange } = useController({ control, name: setting.key }).field;
+  return <SwitchRow title={setting.label} description={setting.help} value={value === true} onChange={onChange} />;
+}
+
+function SettingInput({ control, setting, isStored }: SettingProps & { isStored: boolean }): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error, isDirty },
+  } = useController({ control, name: setting.key });
+  const secretProps = setting.kind === 'secret' && {
+    secureTextEntry: true,
+    placeholder: isStored ? 'Type to replace' : undefined,
+    help: isStored ? "Supabase doesn't show a saved secret. Leave this empty to keep it." : undefined,
+    trailing: (
+      <Toolbar>
+        <Pill label={isStored ? 'Set' : 'Not set'} tone={isStored ? 'success' : 'neutral'} />
+      </Toolbar>
+    ),
+  };
+
+  return (
+    <TextField
+      isCode
+      ref={ref}
+      label={setting.label}
+      help={setting.help}
+      error={error?.message}
+      value={String(value)}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      multiline={setting.kind === 'list'}
+      keyboardType={getKeyboardType(setting)}
+      borderColor={isDirty ? 'warning' : undefined}
+      {...secretProps}
+    />
+  );
+}
+
+/** Splits `settings` so that consecutive switches share one card and every input stands alone. */
+function groupSwitches(settings: Setting[]): [Setting, ...Setting[]][] {
+  const groups: [Setting, ...Setting[]][] = [];
+  for (const setting of settings) {
+    const lastGroup = groups.at(-1);
+    if (setting.kind === 'switch' && lastGroup?.[0].kind === 'switch') lastGroup.push(setting);
+    else groups.push([setting]);
+  }
+  return groups;
+}
+
+interface SettingFieldsProps {
+  control: Control<SettingValues>;
+  section: SettingsPage['sections'][number];
+  config: AuthConfig;
+}
+
+export function SettingFields({ control, section, config }: SettingFieldsProps): ReactElement {
+  return (
+    <>
+      {section.title !== undefined && <SectionTitle>{section.title}</SectionTitle>}
+      {groupSwitches(section.settings).map((group) => {
+        const [first] = group;
+        return first.kind === 'switch' ? (
+          <Group key={first.key}>
+            {group.map((setting) => (
+              <SettingSwitch key={setting.key} control={control} setting={setting} />
+            ))}
+          </Group>
+        ) : (
+          <SettingInput key={first.key} control={control} setting={first} isStored={Boolean(config[first.key])} />
+        );
+      })}
+    </>
+  );
+}
