@@ -8,7 +8,7 @@ export interface HighlightSpan {
   text: string;
 }
 
-function getHighlightKind(token: Token, nextToken: Token | undefined): HighlightKind {
+export function getHighlightKind(token: Token, nextToken: Token | undefined): HighlightKind {
   switch (token.type) {
     case 'word':
       if (SQL_KEYWORDS.has(token.text.toLowerCase())) return 'keyword';

@@ -22,11 +22,13 @@ export interface Token {
 
 const UNTERMINATED = -1;
 
+/** Frequent symbols that start no other token, and so need no pattern match. */
+const PLAIN_SYMBOLS = new Set('(),;=*<>+:|[]');
 const DOLLAR_TAG = /\$(?:[A-Za-z_\u0080-\uffff][\w\u0080-\uffff]*)?\$/y;
 const SIMPLE_TOKENS: [TokenType, RegExp][] = [
   ['whitespace', /[ \t\n\r\f\v]+/y],
   ['word', /[A-Za-z_\u0080-\uffff][\w$\u0080-\uffff]*/y],
-  ['number', /(?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?/y],
+  ['number', /0[xob][\da-f_]+|(?:\d[\d_]*(?:\.[\d_]*)?|\.\d[\d_]*)(?:e[+-]?\d+)?/iy],
   ['comment', /--[^\n\r]*/y],
   ['parameter', /\$\d+/y],
 ];
@@ -86,8 +88,9 @@ function findBlockCommentEnd(sql: string, start: number): number {
 }
 
 function scanToken(sql: string, start: number): [type: TokenType, end: number] {
-  const character = sql[start];
+  const character = sql.charAt(start);
   const nextCharacter = sql[start + 1];
+  if (PLAIN_SYMBOLS.has(character)) return ['symbol', start + 1];
   if (character === "'") return ['string', findQuotedEnd(sql, start, "'")];
   if (character === '"') return ['quoted_identifier', findQuotedEnd(sql, start, '"')];
   if (nextCharacter === "'" && (character === 'e' || character === 'E')) {
@@ -108,15 +111,24 @@ function scanToken(sql: string, start: number): [type: TokenType, end: number] {
   return ['symbol', start + 1];
 }
 
+/** Returns the token at `start`, which must be 0 or the end offset of another token. */
+export function readToken(sql: string, start: number): Token {
+  const [type, end] = scanToken(sql, start);
+  const isUnterminated = end === UNTERMINATED;
+  return { type, text: sql.slice(start, isUnterminated ? sql.length : end), start, isUnterminated };
+}
+
+export function getTokenEnd(token: Token): number {
+  return token.start + token.text.length;
+}
+
 /** Splits `sql` into tokens whose texts concatenate to `sql`. Never throws, and is linear in the input length. */
 export function tokenizeSql(sql: string): Token[] {
   const tokens: Token[] = [];
   for (let start = 0; start < sql.length;) {
-    const [type, end] = scanToken(sql, start);
-    const isUnterminated = end === UNTERMINATED;
-    const text = sql.slice(start, isUnterminated ? sql.length : end);
-    tokens.push({ type, text, start, isUnterminated });
-    start += text.length;
+    const token = readToken(sql, start);
+    tokens.push(token);
+    start += token.text.length;
   }
   return tokens;
 }
