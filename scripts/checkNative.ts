@@ -15,6 +15,8 @@ type Requirements = Record<string, boolean>;
 
 interface NativeFiles {
   androidManifest: string;
+  mainApplication: string;
+  appDelegate: string;
   infoPlist: string;
   expoPlist: string;
   xcodeProject: string;
@@ -25,13 +27,15 @@ function generateNativeFiles(): NativeFiles {
   const directory = mkdtempSync(path.join(tmpdir(), 'rowdeck-prebuild-'));
   const readOutput = (file: string): string => readFileSync(path.join(directory, file), 'utf8');
   try {
-    for (const entry of ['app.json', 'package.json', 'assets']) {
+    for (const entry of ['app.json', 'package.json', 'assets', 'plugins']) {
       cpSync(path.join(PROJECT_ROOT, entry), path.join(directory, entry), { recursive: true });
     }
     symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(directory, 'node_modules'), 'junction');
     executeExpo(['prebuild', '--no-install'], directory);
     return {
       androidManifest: readOutput('android/app/src/main/AndroidManifest.xml'),
+      mainApplication: readOutput('android/app/src/main/java/app/rowdeck/MainApplication.kt'),
+      appDelegate: readOutput('ios/Rowdeck/AppDelegate.swift'),
       infoPlist: readOutput('ios/Rowdeck/Info.plist'),
       expoPlist: readOutput('ios/Rowdeck/Supporting/Expo.plist'),
       xcodeProject: readOutput('ios/Rowdeck.xcodeproj/project.pbxproj'),
@@ -41,13 +45,14 @@ function generateNativeFiles(): NativeFiles {
   }
 }
 
-function checkAndroid({ androidManifest }: NativeFiles): Requirements {
+function checkAndroid({ androidManifest, mainApplication }: NativeFiles): Requirements {
   const permissions = [...androidManifest.matchAll(/<uses-permission[^>]*android:name="[\w.]*\.(\w+)"[^>]*>/g)].map(
     ([element, name = '']) => ({ name, isRemoved: element.includes('tools:node="remove"') }),
   );
   return {
     'Android backup is off': androidManifest.includes('android:allowBackup="false"'),
     'Android allows no cleartext traffic': !/usesCleartextTraffic="true"|networkSecurityConfig/.test(androidManifest),
+    'Android neither caches responses nor resends writes': mainApplication.includes('isOneShot() = true'),
     'Android updates are off': androidManifest.includes('"expo.modules.updates.ENABLED" android:value="false"'),
     [`Android requests only ${ALLOWED_PERMISSIONS.join(', ')}`]: permissions.every(
       ({ name, isRemoved }) => isRemoved || ALLOWED_PERMISSIONS.includes(name),
@@ -58,7 +63,7 @@ function checkAndroid({ androidManifest }: NativeFiles): Requirements {
   };
 }
 
-function checkIos({ infoPlist, expoPlist, xcodeProject }: NativeFiles): Requirements {
+function checkIos({ appDelegate, infoPlist, expoPlist, xcodeProject }: NativeFiles): Requirements {
   // Prebuild applies expo-dev-client's plugin even when the module is not linked. The plugin adds a local network
   // reason, and a build phase that removes that reason from release builds.
   const releasePlist = xcodeProject.includes('Strip Local Network Keys for Release')
@@ -67,6 +72,7 @@ function checkIos({ infoPlist, expoPlist, xcodeProject }: NativeFiles): Requirem
   const usageKeys = releasePlist.match(/NS\w+UsageDescription/g) ?? [];
   return {
     'iOS allows no cleartext traffic': !/<key>NSAllows\w+<\/key>\s*<true\/>|NSExceptionDomains/.test(infoPlist),
+    'iOS caches no responses': appDelegate.includes('URLCache(memoryCapacity: 0, diskCapacity: 0)'),
     'iOS updates are off': /<key>EXUpdatesEnabled<\/key>\s*<false\/>/.test(expoPlist),
     'iOS states its own Face ID reason': /<key>NSFaceIDUsageDescription<\/key>\s*<string>Rowdeck /.test(infoPlist),
     'iOS requests no permission except Face ID': usageKeys.every((key) => key === 'NSFaceIDUsageDescription'),
