@@ -16,6 +16,9 @@ export function HeaderCell({ column }: { column: GridColumn }): ReactElement {
         <Text variant="monoSmallStrong" {...SINGLE_LINE} style={styles.shrinkable}>
           {column.name}
         </Text>
+        {column.sortDirection && (
+          <Icon name={column.sortDirection === 'ascending' ? 'arrow-up' : 'arrow-down'} size="small" color="accent" />
+        )}
       </View>
       {column.typeLabel !== undefined && (
         <Text variant="monoSmall" color="onSurfaceMuted" {...SINGLE_LINE}>

@@ -11,6 +11,7 @@ export interface GridColumn {
   isNumeric?: boolean;
   /** Draws values as links, for foreign keys. */
   isLink?: boolean;
+  sortDirection?: 'ascending' | 'descending';
 }
 
 export interface ColumnLayout {
@@ -29,7 +30,7 @@ const SAMPLED_ROW_COUNT = 50;
 function getCharacterCount(column: GridColumn, values: GridValue[]): number {
   return Math.max(
     MIN_CELL_CHARACTER_COUNT,
-    column.name.length + (column.isPrimaryKey ? MARKER_CHARACTER_COUNT : 0),
+    column.name.length + [column.isPrimaryKey, column.sortDirection].filter(Boolean).length * MARKER_CHARACTER_COUNT,
     column.typeLabel?.length ?? 0,
     ...values.map((value) => (value?.length ?? 0) + (column.isLink ? MARKER_CHARACTER_COUNT : 0)),
   );

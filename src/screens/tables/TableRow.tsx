@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { formatBytes } from '../../format/bytes';
@@ -10,14 +9,7 @@ import { useProject } from '../../hooks/useProject';
 import type { TableSummary } from '../../hooks/useTableList';
 import { routes } from '../../navigation/routes';
 import { isManagedSchema } from '../../sql/managedSchemas';
-
-const KINDS: Record<TableSummary['kind'], { label: string; icon: IconName }> = {
-  r: { label: 'table', icon: 'grid-outline' },
-  p: { label: 'partitioned table', icon: 'layers-outline' },
-  v: { label: 'view', icon: 'eye-outline' },
-  m: { label: 'materialized view', icon: 'eye-outline' },
-  f: { label: 'foreign table', icon: 'globe-outline' },
-};
+import { TABLE_KINDS } from './tableKinds';
 
 export function TableRow({ schemaName, table }: { schemaName: string; table: TableSummary }): ReactElement {
   const project = useProject();
@@ -33,12 +25,12 @@ export function TableRow({ schemaName, table }: { schemaName: string; table: Tab
   return (
     <ListRow
       isTitleMono
-      icon={KINDS[kind].icon}
+      icon={TABLE_KINDS[kind].icon}
       title={name}
       metadata={
         isBaseTable && estimatedRowCount && byteCount
-          ? `~${formatCompactCount(estimatedRowCount)} rows · ${formatBytes(byteCount)}`
-          : KINDS[kind].label
+          ? `~${formatCompactCount(estimatedRowCount)} ${estimatedRowCount === 1 ? 'row' : 'rows'} · ${formatBytes(byteCount)}`
+          : TABLE_KINDS[kind].label
       }
       trailing={renderPill()}
       onPress={() => router.push(routes.tableRows(project.ref, { schemaName, tableName: name }))}

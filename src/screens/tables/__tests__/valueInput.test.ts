@@ -1,0 +1,93 @@
+import { FIRST_PAGE } from '../../../sql/rows/rowPageQuery';
+import { formatPageRange } from '../browser/pageLabels';
+import { replaceDateTimeParts } from '../inputs/dateTimeText';
+import { parseInput } from '../inputs/parseInput';
+import type { ValueType } from '../inputs/valueType';
+
+function createType(kind: ValueType['kind'], scalarTypeName: string, fields?: Partial<ValueType>): ValueType {
+  return { kind, scalarTypeName, isArray: false, typeModifier: -1, enumLabels: null, ...fields };
+}
+
+const TYPES = {
+  numeric: createType('decimal', 'numeric'),
+  'numeric(5,2)': createType('decimal', 'numeric', { typeModifier: (5 << 16) + 2 + 4 }),
+  int2: createType('integer', 'int2'),
+  'int2[]': createType('integer', 'int2', { isArray: true }),
+  'varchar(2)': createType('text', 'varchar', { typeModifier: 2 + 4 }),
+  date: createType('date', 'date'),
+  time: createType('time', 'time'),
+  timestamp: createType('timestamp', 'timestamp'),
+  timestamptz: createType('timestamp', 'timestamptz'),
+  uuid: createType('uuid', 'uuid'),
+  jsonb: createType('json', 'jsonb'),
+  money: createType('other', 'money'),
+};
+
+describe('parseInput', () => {
+  it.each([
+    ['numeric', '12,5', '12.5'],
+    ['numeric', '0,125', '0.125'],
+    ['numeric', '−3 ', '-3'],
+    ['numeric(5,2)', '123.450', '123.450'],
+    ['varchar(2)', '🙂🙂', '🙂🙂'],
+    ['int2[]', '{ 1, NULL ,٢}', '{1,NULL,2}'],
+    ['timestamp', ' 2026-03-08T02:30 ', '2026-03-08T02:30'],
+  ] as const)('accepts %s input %j as %j', (typeName, text, value) => {
+    expect(parseInput(TYPES[typeName], text)).toEqual({ value });
+  });
+
+  it.each([
+    ['numeric', '1,234', 'The comma could mean two things. Enter 1234 or 1.234.'],
+    ['numeric', '1.234,5', 'comma'],
+    ['numeric', '', 'Enter a number'],
+    ['numeric(5,2)', '1.005', 'at most 2 decimal places'],
+    ['numeric(5,2)', '1000', 'at most 3 digits'],
+    ['money', '12,5', 'comma'],
+    ['int2', '32768', 'from -32768 to 32767'],
+    ['int2', '1,5', 'comma'],
+    ['int2[]', '[1, 2]', 'braces'],
+    ['int2[]', '{1,x}', 'Item 2: Enter a whole number.'],
+    ['varchar(2)', 'ab ', 'at most 2 characters'],
+    ['varchar(2)', '\0', 'NUL'],
+    ['date', '03/08/2026', 'Write it as 2027-01-31.'],
+    ['date', '2026-03-08 10:00', 'no time of day'],
+    ['time', '9', 'Write it as 14:30:00.'],
+    ['timestamp', '2026-03-08 02:30:00+05:30', 'no time zone. Remove "+05:30"'],
+    ['uuid', '1234', '32 hexadecimal digits'],
+    ['jsonb', '{“a”: 1}', 'curly quote'],
+  ] as const)('names the cause for %s input %j', (typeName, text, expectedMessage) => {
+    expect(parseInput(TYPES[typeName], text).error).toContain(expectedMessage);
+  });
+});
+
+describe('replaceDateTimeParts', () => {
+  const nowMs = new Date(2027, 0, 11, 9, 41).getTime();
+
+  it.each([
+    ['timestamptz', '2026-06-01 10:00:00.000417+00', { date: '2026-06-02' }, '2026-06-02 10:00:00.000417+00'],
+    ['timestamp', '2026-03-07 02:30:00', { date: '2026-03-08' }, '2026-03-08 02:30:00'],
+    ['timestamp', '', { hour: '14' }, '2027-01-11 14:00:00'],
+    ['date', 'infinity', { date: '2026-06-02' }, '2026-06-02'],
+    ['time', '07:00:00', { minute: '45' }, '07:45:00'],
+  ] as const)('changes %s value %j by %j and nothing else', (typeName, text, parts, expected) => {
+    expect(replaceDateTimeParts(TYPES[typeName], text, parts, nowMs)).toBe(expected);
+  });
+});
+
+describe('formatPageRange', () => {
+  it.each([
+    [false, 1, undefined, '51–100'],
+    [false, 0, { count: 812_000, isEstimate: true }, '1–50 of ~812k'],
+    [true, 1, { count: 3000, isEstimate: false }, '2,901–2,950 of 3,000'],
+    [true, 0, { count: 812_000, isEstimate: true }, 'Last 50 of ~812k'],
+    [true, 1, { count: 812_000, isEstimate: true }, '51–100 from the end'],
+  ])('labels a page (from the end: %s, index %i, total %j) as %j', (isFromEnd, pageIndex, total, expected) => {
+    const page = {
+      position: { ...FIRST_PAGE, isFromEnd, pageIndex },
+      rows: Array(50).fill([]),
+      followingPosition: null,
+    };
+
+    expect(formatPageRange(page, total)).toBe(expected);
+  });
+});

@@ -1,0 +1,33 @@
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { RowWriteError } from '../../../api/rowWriteError';
+import type { Row } from '../../../sql/rows/cells';
+import { createFieldDraft, type FieldDraft, type RowDraft } from './rowDraft';
+
+export type RowForm = UseFormReturn<RowDraft>;
+
+export function useRowForm(fields: FieldDraft[]): RowForm {
+  return useForm<RowDraft>({ defaultValues: { fields }, mode: 'onTouched' });
+}
+
+/** A snapshot: react-hook-form changes its own array in place. */
+export function getFields(form: RowForm): FieldDraft[] {
+  return [...form.getValues('fields')];
+}
+
+/** Shows the cells of `row` in the fields that `shouldReplace` selects, and discards their input. */
+export function loadRow(form: RowForm, row: Row, shouldReplace: (draft: FieldDraft, index: number) => boolean): void {
+  getFields(form).forEach((draft, index) => {
+    if (!shouldReplace(draft, index)) return;
+    form.setValue(`fields.${index}`, createFieldDraft(row[index] ?? null));
+    form.clearErrors(`fields.${index}`);
+  });
+}
+
+/** Puts a constraint violation on the fields that it concerns. */
+export function showWriteError(form: RowForm, error: Error): void {
+  if (!(error instanceof RowWriteError)) return;
+  error.columns.forEach(({ index }, position) =>
+    form.setError(`fields.${index}`, { type: 'server', message: error.message }, { shouldFocus: position === 0 }),
+  );
+}

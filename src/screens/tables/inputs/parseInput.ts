@@ -1,0 +1,72 @@
+import { formatCount, formatQuantity } from '../../../format/counts';
+import { findJsonError } from '../../../format/json';
+import { parseArrayLiteral, serializeArrayLiteral, type ArrayElement } from '../../../sql/rows/arrayLiteral';
+import { parseDateTime } from './dateTimeText';
+import { parseDecimal, parseInteger, TYPE_MODIFIER_OFFSET } from './numberInput';
+import { getChoices, getElementType, type ParsedInput, type ValueType } from './valueType';
+
+function parseText({ typeModifier }: ValueType, text: string): ParsedInput {
+  const maxLength = typeModifier - TYPE_MODIFIER_OFFSET;
+  const length = typeModifier < 0 ? 0 : [...text].length;
+  if (typeModifier < 0 || length <= maxLength) return { value: text };
+  return { error: `Use at most ${formatQuantity(maxLength, 'character')}. This has ${formatCount(length)}.` };
+}
+
+function parseUuid(text: string): ParsedInput {
+  const value = text.trim();
+  const isValid = /^\{?(?:[\da-f]{4}-?){7}[\da-f]{4}\}?$/i.test(value);
+  return isValid ? { value } : { error: 'Enter a UUID: 32 hexadecimal digits, with or without hyphens.' };
+}
+
+function parseArray(type: ValueType, text: string): ParsedInput {
+  const elements = parseArrayLiteral(text);
+  if (!elements) {
+    // PostgreSQL checks the nested and custom-bounds forms itself.
+    const isArrayLiteral = /^\s*(?:(?:\[-?\d+:-?\d+\])+=)?\{[^]*\}\s*$/.test(text);
+    return isArrayLiteral ? { value: text } : { error: 'Write a list in braces, as in {a,b}, or use the list button.' };
+  }
+
+  const parsedElements: ArrayElement[] = [];
+  for (const [index, element] of elements.entries()) {
+    const parsed = element === null ? null : parseInput(getElementType(type), element);
+    if (parsed?.error !== undefined) return { error: `Item ${index + 1}: ${parsed.error}` };
+    parsedElements.push(parsed?.value ?? null);
+  }
+  return { value: serializeArrayLiteral(parsedElements) };
+}
+
+/** Checks and normalizes typed `text`. The value stays text, and what this cannot judge is left to the database. */
+export function parseInput(type: ValueType, text: string): ParsedInput {
+  if (text.includes('\0')) return { error: 'Remove the invisible NUL character, which PostgreSQL cannot store.' };
+  if (type.isArray) return parseArray(type, text);
+
+  switch (type.kind) {
+    case 'boolean':
+    case 'enum': {
+      // PostgreSQL writes the booleans of an array as t and f.
+      const isChoice = getChoices(type)?.includes(text) || (type.kind === 'boolean' && /^[tf]$/.test(text));
+      return isChoice ? { value: text } : { error: `Choose one of: ${getChoices(type)?.join(', ')}.` };
+    }
+    case 'integer':
+      return parseInteger(type, text);
+    case 'decimal':
+      return parseDecimal(type, text);
+    case 'text':
+      return parseText(type, text);
+    case 'date':
+    case 'time':
+    case 'timestamp':
+      return parseDateTime(type, text);
+    case 'uuid':
+      return parseUuid(text);
+    case 'json': {
+      const error = findJsonError(text);
+      return error ? { error } : { value: text };
+    }
+    case 'other':
+      // money skips commas, so 12,5 would be stored as 125.
+      return type.scalarTypeName === 'money' && /^[^.]*,\d{1,2}$/.test(text.trim())
+        ? { error: 'Use a point for decimals, not a comma.' }
+        : { value: text };
+  }
+}
