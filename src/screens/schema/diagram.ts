@@ -1,0 +1,102 @@
+import { CARD, getCardContent, getCardWidth, getRowCenterY, type CardContent } from './cardContent';
+import { ROW_GAP } from './columnGrid';
+import { findNearestRect, getDistanceToRect, type Point, type Rect, type Size } from './geometry';
+import { createLinkRouter, type Port, type Route } from './linkRouting';
+import type { ForeignKey, SchemaGraph, Table } from './schemaGraph';
+import { computeSchemaLayout, type SchemaLayout } from './schemaLayout';
+
+export interface ArrangedGraph {
+  graph: SchemaGraph;
+  /** Positions of the folded cards, in the order of `graph.tables`. */
+  layout: SchemaLayout;
+}
+
+export interface DiagramCard extends Rect, CardContent {
+  table: Table;
+  columnIndex: number;
+  /** The other tables that share a foreign key with this one. */
+  neighborIds: Set<string>;
+}
+
+/** One column pair of a foreign key. */
+export interface DiagramLink extends Route {
+  foreignKey: ForeignKey;
+}
+
+export interface Diagram {
+  cards: DiagramCard[];
+  links: DiagramLink[];
+  size: Size;
+}
+
+export async function arrangeGraph(graph: SchemaGraph, signal?: AbortSignal): Promise<ArrangedGraph> {
+  const width = getCardWidth(graph.tables);
+  const nodes = graph.tables.map((table) => ({ id: table.id, width, height: getCardContent(table, false).height }));
+  const edges = graph.foreignKeys.map(({ sourceId, targetId }) => ({ source: sourceId, target: targetId }));
+  return { graph, layout: await computeSchemaLayout({ nodes, edges }, signal) };
+}
+
+/** Groups `cards` by column. An expanded card pushes those below it down, so that nothing else moves. */
+function stackCards(cards: DiagramCard[]): DiagramCard[][] {
+  const columns: DiagramCard[][] = [];
+  for (const card of [...cards].sort((a, b) => a.y - b.y)) {
+    const column = (columns[card.columnIndex] ??= []);
+    const above = column.at(-1);
+    if (above) card.y = Math.max(card.y, above.y + above.height + ROW_GAP);
+    column.push(card);
+  }
+  return columns;
+}
+
+/** Returns the row of `columnName`, or the header when `card` does not show that column. */
+export function getPort(card: DiagramCard, columnName: string | undefined): Port {
+  const rowIndex = card.columns.findIndex(({ name }) => name === columnName);
+  const offsetY = rowIndex === -1 ? CARD.headerHeight / 2 : getRowCenterY(rowIndex);
+  return { columnIndex: card.columnIndex, y: card.y + offsetY };
+}
+
+export function buildDiagram({ graph, layout }: ArrangedGraph, expandedIds: readonly string[]): Diagram {
+  const cards = graph.tables.flatMap((table, index): DiagramCard[] => {
+    const node = layout.nodes[index];
+    const content = getCardContent(table, expandedIds.includes(table.id));
+    return node ? [{ ...node, ...content, table, neighborIds: new Set() }] : [];
+  });
+  const cardsById = new Map(cards.map((card) => [card.table.id, card]));
+  const routeLink = createLinkRouter(stackCards(cards), cards[0]?.width ?? 0);
+
+  const links = graph.foreignKeys.flatMap((foreignKey) => {
+    const source = cardsById.get(foreignKey.sourceId);
+    const target = cardsById.get(foreignKey.targetId);
+    if (!source || !target) return [];
+    if (source !== target) {
+      source.neighborIds.add(target.table.id);
+      target.neighborIds.add(source.table.id);
+    }
+    return foreignKey.columnPairs.map(([sourceColumnName, targetColumnName]) => ({
+      foreignKey,
+      ...routeLink(getPort(source, sourceColumnName), getPort(target, targetColumnName)),
+    }));
+  });
+
+  const width = Math.max(0, ...cards.map((card) => card.x + card.width));
+  const height = Math.max(0, ...cards.map((card) => card.y + card.height));
+  return { cards, links, size: { width, height } };
+}
+
+export function findCard({ cards }: Diagram, tableId: string | undefined): DiagramCard | undefined {
+  return cards.find(({ table }) => table.id === tableId);
+}
+
+export interface CardHit {
+  card: DiagramCard;
+  isOnFooter: boolean;
+}
+
+/** Returns the card within `tolerance` of `point`, both in diagram units. */
+export function hitTestCards({ cards }: Diagram, point: Point, tolerance: number): CardHit | null {
+  const card = findNearestRect(point, cards);
+  if (!card || getDistanceToRect(point, card) > tolerance) return null;
+  // The footer's touch area takes in half of the row above it.
+  const footerTop = card.y + getRowCenterY(card.columns.length - 1);
+  return { card, isOnFooter: card.footerLabel !== null && point.y >= footerTop };
+}
