@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { getProjectStatus } from '../../api/projectStatus';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ResumeProjectButton } from '../../components/ResumeProjectButton';
 import { ScrollBody } from '../../components/ScrollBody';
-import { WriteStatus } from '../../components/WriteStatus';
 import { formatEnumValue } from '../../format/text';
-import { useLifecycleCommand } from '../../hooks/useLifecycleCommand';
 import { useProject } from '../../hooks/useProject';
 import { useProjectList } from '../../hooks/useProjectList';
 import { WorkspaceScreen } from '../../navigation/WorkspaceScreen';
@@ -17,7 +15,7 @@ export function UnavailableProjectScreen(): ReactElement {
 
   return (
     <WorkspaceScreen title="Project">
-      <ScrollBody onRefresh={refetch} footer={wireStatus === 'INACTIVE' ? <ResumeButton /> : undefined}>
+      <ScrollBody onRefresh={refetch} footer={wireStatus === 'INACTIVE' ? <ResumeProjectButton /> : undefined}>
         <StatusExplanation />
       </ScrollBody>
     </WorkspaceScreen>
@@ -63,21 +61,5 @@ function StatusExplanation(): ReactElement {
       title={`${name} is not running`}
       message={`Its status is "${formatEnumValue(wireStatus)}". The Supabase dashboard has the next step.`}
     />
-  );
-}
-
-function ResumeButton(): ReactElement {
-  const resume = useLifecycleCommand('restore');
-  return (
-    <>
-      <WriteStatus write={resume} failureTitle="Couldn't resume" />
-      <Button
-        label="Resume project"
-        icon="play"
-        isLoading={resume.isPending}
-        isDisabled={resume.isDisabled}
-        onPress={() => resume.run()}
-      />
-    </>
   );
 }
