@@ -9,7 +9,6 @@ import { Text } from '../../components/Text';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useProject } from '../../hooks/useProject';
 import { useWrite } from '../../hooks/useWrite';
-import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import type { SqlStatement } from '../../sql/statement';
 import { executeDdl } from './executeDdl';
@@ -40,13 +39,12 @@ export function DdlForm<Values extends FieldValues, Output>({
   children,
 }: DdlFormProps<Values, Output>): ReactElement {
   const { client } = useProject();
-  const closeScreen = useCloseScreen();
   const { dirtyFields, errors } = useFormState({ control: form.control });
   const guard = useUnsavedChangesGuard(Object.keys(dirtyFields).length > 0);
   const write = useWrite({
     execute: (statement: SqlStatement) => (execute ? execute(statement) : executeDdl(client, statement)),
     invalidates: [['catalog']],
-    onSuccess: () => guard.leave(closeScreen),
+    onSuccess: () => guard.leave(),
   });
 
   async function submitValues(values: Output): Promise<void> {

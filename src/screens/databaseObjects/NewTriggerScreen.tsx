@@ -13,15 +13,14 @@ import {
 } from '../../sql/databaseObjects/triggerStatements';
 import { DdlForm } from './DdlForm';
 import { FormChoices } from './FormChoices';
-import { getTriggerValues, newTriggerSchema, TIMESTAMP_TRIGGER_TEMPLATE, TRIGGER_TEMPLATES } from './triggerForm';
+import { getTriggerValues, newTriggerSchema } from './triggerForm';
 import { FunctionPicker, TablePicker } from './TriggerPickers';
 
 const TIMING_HELP = { 'instead of': 'Only for views. The function makes the change itself.' };
 
 export function NewTriggerScreen({ schemaName, templateId }: { schemaName: string; templateId: string }): ReactElement {
   const project = useProject();
-  const template = TRIGGER_TEMPLATES.find(({ id }) => id === templateId) ?? TIMESTAMP_TRIGGER_TEMPLATE;
-  const defaultValues = getTriggerValues(template, schemaName);
+  const defaultValues = getTriggerValues(templateId, schemaName);
   const form = useForm({ resolver: zodResolver(newTriggerSchema), defaultValues });
   const { control } = form;
 

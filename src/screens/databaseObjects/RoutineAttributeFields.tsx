@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import type { Routine } from '../../api/databaseObjects';
 import { FormTextField } from '../../components/FormTextField';
@@ -10,6 +11,7 @@ import {
   VOLATILITIES,
   type RoutineAttributes,
 } from '../../sql/databaseObjects/routineStatements';
+import { size } from '../../theme';
 import { FormChoices } from './FormChoices';
 import { formatSearchPath } from './routineLabels';
 
@@ -37,7 +39,7 @@ export function RoutineAttributeFields({ kind, storedSearchPath }: RoutineAttrib
 
   return (
     <>
-      <FormTextField isCode multiline control={control} name="body" label="Body" />
+      <FormTextField isCode multiline control={control} name="body" label="Body" style={styles.body} />
       <FormChoices name="security" label="Security" choices={SECURITY_MODES} helpByChoice={SECURITY_HELP} />
       {kind === 'function' && (
         <FormChoices name="volatility" label="Volatility" choices={VOLATILITIES} helpByChoice={VOLATILITY_HELP} />
@@ -53,3 +55,5 @@ export function RoutineAttributeFields({ kind, storedSearchPath }: RoutineAttrib
     </>
   );
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 4 * size.field } });

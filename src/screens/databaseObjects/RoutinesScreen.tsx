@@ -5,8 +5,8 @@ import { fetchRoutines, type RoutineSummary } from '../../api/databaseObjects';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import type { ListSection } from '../../components/GroupedList';
+import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useProject } from '../../hooks/useProject';
 import { useProjectQuery } from '../../hooks/useProjectQuery';
@@ -33,10 +33,10 @@ function RoutineRow({ routine }: { routine: RoutineSummary }): ReactElement {
     <ListRow
       isTitleMono
       icon={returnType === 'trigger' ? 'flash-outline' : 'code-working-outline'}
+      leading={security === 'definer' ? <IconTile icon="shield-half-outline" tone="warning" /> : undefined}
       title={name}
       metadata={formatSignature(identityArguments, returnType)}
       description={`${language} · security ${security}`}
-      trailing={security === 'definer' && <Pill label="Definer" tone="warning" />}
       onPress={() => router.push(objectRoutes.routine(ref, oid))}
     />
   );

@@ -13,7 +13,7 @@ import { useProjectQuery } from '../../hooks/useProjectQuery';
 import { objectRoutes } from './objectRoutes';
 import { SchemaObjectList } from './SchemaObjectList';
 import { TemplateSheet } from './TemplateSheet';
-import { TRIGGER_TEMPLATES } from './triggerForm';
+import { getTriggerValues, TRIGGER_TEMPLATES } from './triggerForm';
 import { TriggerSheet } from './TriggerSheet';
 
 const MODE_PILLS: Record<Trigger['mode'], PillProps> = {
@@ -43,6 +43,12 @@ export function TriggersScreen({ schemaName: initialSchemaName }: { schemaName: 
     fetchTriggers(client, schemaName, signal),
   );
   const openTrigger = triggersQuery.data?.find(({ oid }) => oid === openTriggerOid);
+
+  function openTriggerForm(templateId: string): void {
+    // A template can fix the table, and the list must show the new trigger afterwards.
+    setSchemaName(getTriggerValues(templateId, schemaName).schemaName);
+    router.push(objectRoutes.newTrigger(project.ref, schemaName, templateId));
+  }
 
   return (
     <Screen title="Triggers" subtitle={project.name}>
@@ -75,7 +81,7 @@ export function TriggersScreen({ schemaName: initialSchemaName }: { schemaName: 
       {isTemplateSheetOpen && (
         <TemplateSheet
           templates={TRIGGER_TEMPLATES}
-          onSelect={(templateId) => router.push(objectRoutes.newTrigger(project.ref, schemaName, templateId))}
+          onSelect={openTriggerForm}
           onClose={() => setIsTemplateSheetOpen(false)}
         />
       )}

@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
-import { isApiError, type SqlErrorFields } from '../../api/apiError';
+import { ApiError, isApiError } from '../../api/apiError';
 import { fetchRoutine, type Routine } from '../../api/databaseObjects';
 import type { ProjectClient } from '../../api/projectClient';
 import { UserFacingError } from '../../api/userFacingError';
 import type { SqlStatement } from '../../sql/statement';
 
-const MAX_NAMED_DEPENDENT_COUNT = 3;
+const MAX_NAMED_DEPENDENT_COUNT = 5;
+const DEPENDENT_OBJECTS_SQLSTATE = '2BP01';
+
+const MESSAGES_BY_SQLSTATE = new Map([
+  ['42723', 'A function or procedure with this name and these argument types already exists.'],
+  ['42710', 'Something with this name already exists.'],
+  ['42501', "This project's database role isn't allowed to do that."],
+]);
 
 /** `detail` has one "<dependent> depends on <object>" line for each dependency. */
 function describeDependents(detail = ''): string {
@@ -16,28 +23,18 @@ function describeDependents(detail = ''): string {
   return `It is still used by ${names}${suffix}. Change or drop what uses it first.`;
 }
 
-function getRefusalMessage({ sqlState, detail }: SqlErrorFields): string | undefined {
-  switch (sqlState) {
-    case '2BP01':
-      return describeDependents(detail);
-    case '42723':
-      return 'A function or procedure with this name and these argument types already exists.';
-    case '42710':
-      return 'Something with this name already exists.';
-    case '42501':
-      return "This project's database role isn't allowed to do that.";
-    default:
-      return undefined;
-  }
-}
-
 /** Runs `statement`, and rethrows the common refusals in the user's words. */
 export async function executeDdl(client: ProjectClient, statement: SqlStatement): Promise<void> {
   try {
     await client.executeSql(statement, z.unknown());
   } catch (error) {
-    const sqlError = isApiError(error, 'sql') ? error.details.sqlError : undefined;
-    const message = sqlError && getRefusalMessage(sqlError);
+    if (!isApiError(error, 'sql')) throw error;
+    const { code = '', sqlError } = error.details;
+    if (code === DEPENDENT_OBJECTS_SQLSTATE) {
+      // The cause omits PostgreSQL's detail, which repeats the dependents, and its hint, which recommends CASCADE.
+      throw new UserFacingError(describeDependents(sqlError?.detail), new ApiError('sql', error.message, { code }));
+    }
+    const message = MESSAGES_BY_SQLSTATE.get(code);
     throw message === undefined ? error : new UserFacingError(message, error);
   }
 }

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
 import type { TriggerFunction } from '../../api/databaseObjects';
-import { TRIGGER_EVENTS, TRIGGER_LEVELS, TRIGGER_TIMINGS } from '../../sql/databaseObjects/triggerStatements';
-import type { NewTrigger } from '../../sql/databaseObjects/triggerStatements';
+import {
+  TRIGGER_EVENTS,
+  TRIGGER_LEVELS,
+  TRIGGER_TIMINGS,
+  type NewTrigger,
+} from '../../sql/databaseObjects/triggerStatements';
 import { identifierSchema, optionalFragmentSchema } from './formFields';
 
 export interface TriggerValues extends Omit<NewTrigger, 'triggerFunction' | 'functionArguments'> {
@@ -40,14 +44,14 @@ export const newTriggerSchema: z.ZodType<NewTrigger, TriggerValues> = z
     error: 'An "instead of" trigger can\'t have a condition.',
   });
 
-export interface TriggerTemplate {
+interface TriggerTemplate {
   id: string;
   label: string;
   description: string;
   values: Partial<TriggerValues> & Pick<TriggerValues, 'name' | 'timing' | 'events'>;
 }
 
-export const TIMESTAMP_TRIGGER_TEMPLATE: TriggerTemplate = {
+const TIMESTAMP_TRIGGER_TEMPLATE: TriggerTemplate = {
   id: 'timestamp',
   label: 'Keep a timestamp current',
   description: 'Changes a row before each update is stored.',
@@ -76,7 +80,8 @@ export const TRIGGER_TEMPLATES: TriggerTemplate[] = [
   },
 ];
 
-export function getTriggerValues(template: TriggerTemplate, schemaName: string): TriggerValues {
+export function getTriggerValues(templateId: string, schemaName: string): TriggerValues {
+  const template = TRIGGER_TEMPLATES.find(({ id }) => id === templateId) ?? TIMESTAMP_TRIGGER_TEMPLATE;
   return {
     schemaName,
     tableName: '',

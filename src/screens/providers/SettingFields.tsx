@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import type { KeyboardTypeOptions } from 'react-native';
+import { StyleSheet, type KeyboardTypeOptions } from 'react-native';
 
 import type { AuthConfig } from '../../api/authConfig';
-import { Group, SectionTitle } from '../../components/Group';
-import { Pill } from '../../components/Pill';
+import { Group } from '../../components/Group';
 import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { Toolbar } from '../../components/Toolbar';
+import { space } from '../../theme';
 import type { SettingValues } from './settingsForm';
 import type { Setting, SettingsPage } from './settingsPage';
 
@@ -38,9 +38,9 @@ function SettingInput({ control, setting, isStored }: SettingProps & { isStored:
     placeholder: isStored ? 'Type to replace' : undefined,
     help: isStored ? "Supabase doesn't show a saved secret. Leave this empty to keep it." : undefined,
     trailing: (
-      <Toolbar>
-        <Pill label={isStored ? 'Set' : 'Not set'} tone={isStored ? 'success' : 'neutral'} />
-      </Toolbar>
+      <Text variant="labelStrong" color={isStored ? 'success' : 'onSurfaceMuted'} style={styles.secretStatus}>
+        {isStored ? 'Set' : 'Not set'}
+      </Text>
     ),
   };
 
@@ -82,7 +82,11 @@ interface SettingFieldsProps {
 export function SettingFields({ control, section, config }: SettingFieldsProps): ReactElement {
   return (
     <>
-      {section.title !== undefined && <SectionTitle>{section.title}</SectionTitle>}
+      {section.title !== undefined && (
+        <Text role="heading" variant="header" style={styles.heading}>
+          {section.title}
+        </Text>
+      )}
       {groupSwitches(section.settings).map((group) => {
         const [first] = group;
         return first.kind === 'switch' ? (
@@ -98,3 +102,8 @@ export function SettingFields({ control, section, config }: SettingFieldsProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.md, paddingHorizontal: space.xxs },
+  secretStatus: { paddingRight: space.md },
+});

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -27,7 +27,6 @@ const METHODS = [
 
 export function NewUserScreen(): ReactElement {
   const { client, ref, name: projectName } = useProject();
-  const navigation = useNavigation();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, formState } = useForm<NewUserValues>({
     resolver: zodResolver(newUserSchema),
@@ -42,9 +41,7 @@ export function NewUserScreen(): ReactElement {
     execute: (values: NewUserValues) =>
       (isInvitation ? inviteUser(client, values.email) : createUser(client, values)).catch(throwAuthRefusal),
     invalidates: [['users'], ['rows']],
-    onSuccess(userId) {
-      if (navigation.isFocused()) guard.leave(() => router.replace(routes.user(ref, userId)));
-    },
+    onSuccess: (userId) => guard.leave(() => router.replace(routes.user(ref, userId))),
   });
 
   return (

@@ -3,19 +3,12 @@ import type { ReactElement } from 'react';
 
 import { fetchUser, fetchUserReferences, type User } from '../../api/users';
 import { EmptyState } from '../../components/EmptyState';
-import { JsonViewer } from '../../components/JsonViewer';
 import { QueryView } from '../../components/QueryView';
 import { goBack, Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Section } from '../../components/Section';
 import { useProject } from '../../hooks/useProject';
 import { useProjectQuery } from '../../hooks/useProjectQuery';
-import { DeleteUserButton } from './DeleteUserButton';
-import { UserActions } from './UserActions';
-import { UserFactors } from './UserFactors';
+import { UserDetails } from './UserDetails';
 import { getUserLabel } from './userLabels';
-import { UserAccountDetails, UserSummaryCard } from './UserProfile';
-import { UserReferences } from './UserReferences';
 
 export function UserScreen({ userId }: { userId: string }): ReactElement {
   const project = useProject();
@@ -43,22 +36,7 @@ export function UserScreen({ userId }: { userId: string }): ReactElement {
         />
       );
     }
-    return (
-      <ScrollBody onRefresh={refresh}>
-        <UserSummaryCard user={user} />
-        <UserActions user={user} />
-        <UserReferences query={referencesQuery} />
-        <UserFactors user={user} />
-        <UserAccountDetails user={user} />
-        <Section title="User metadata">
-          <JsonViewer text={user.userMetadata} />
-        </Section>
-        <Section title="App metadata">
-          <JsonViewer text={user.appMetadata} />
-        </Section>
-        <DeleteUserButton user={user} references={referencesQuery.data} />
-      </ScrollBody>
-    );
+    return <UserDetails user={user} referencesQuery={referencesQuery} onRefresh={refresh} />;
   }
 
   return (

@@ -10,7 +10,7 @@ import {
   buildToggleTriggerStatement,
 } from '../../../sql/databaseObjects/triggerStatements';
 import { executeDdl } from '../executeDdl';
-import { getTriggerValues, newTriggerSchema, TIMESTAMP_TRIGGER_TEMPLATE, type TriggerValues } from '../triggerForm';
+import { getTriggerValues, newTriggerSchema, type TriggerValues } from '../triggerForm';
 
 const TABLE = '"Ship ""Log"""';
 const TRIGGER = { schemaName: 'public', tableName: 'Ship "Log"', name: 'on "dock"' };
@@ -35,7 +35,7 @@ afterAll(() => project.standIn.close());
 
 async function parseTrigger(values: Partial<TriggerValues>) {
   const triggerFunction = (await fetchTriggerFunctions(project.client)).find(({ name }) => name === 'Write Note');
-  const defaultValues = getTriggerValues(TIMESTAMP_TRIGGER_TEMPLATE, 'public');
+  const defaultValues = getTriggerValues('timestamp', 'public');
   return newTriggerSchema.safeParse({ ...defaultValues, ...TRIGGER, events: ['insert'], triggerFunction, ...values });
 }
 

@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { useRouteParams } from '../../../../navigation/useRouteParams';
 import { getSettingsPage } from '../../../../screens/providers/settingsPages';
-import { SettingsScreen } from '../../../../screens/providers/SettingsScreen';
+import { ProviderSettingsScreen } from '../../../../screens/providers/ProviderSettingsScreen';
 
 const paramsSchema = z.object({ pageId: z.string() });
 
 export default function ProviderSettingsRoute(): ReactElement {
-  return <SettingsScreen page={getSettingsPage(useRouteParams(paramsSchema).pageId)} />;
+  return <ProviderSettingsScreen page={getSettingsPage(useRouteParams(paramsSchema).pageId)} />;
 }

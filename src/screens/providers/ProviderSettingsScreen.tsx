@@ -16,7 +16,6 @@ import { WriteStatus } from '../../components/WriteStatus';
 import { formatQuantity } from '../../format/counts';
 import { useProject } from '../../hooks/useProject';
 import { useWrite, type WriteState } from '../../hooks/useWrite';
-import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
 import { SettingFields } from './SettingFields';
 import {
@@ -29,7 +28,7 @@ import {
 import type { SettingsPage } from './settingsPage';
 import { AUTH_CONFIG_KEY, useAuthConfig } from './useAuthConfig';
 
-export function SettingsScreen({ page }: { page: SettingsPage }): ReactElement {
+export function ProviderSettingsScreen({ page }: { page: SettingsPage }): ReactElement {
   const project = useProject();
   return (
     <Screen title={page.title} subtitle={project.name}>
@@ -48,7 +47,6 @@ interface SettingsEditorProps {
 function SettingsEditor({ page, config }: SettingsEditorProps): ReactElement {
   const { client, getQueryKey } = useProject();
   const queryClient = useQueryClient();
-  const closeScreen = useCloseScreen();
   const { control, handleSubmit, formState } = useForm<SettingValues>({
     resolver: zodResolver(createSettingsSchema(page, config)),
     // Untouched inputs follow a refetch, so that a change made elsewhere never counts as an edit and is never reverted.
@@ -60,7 +58,7 @@ function SettingsEditor({ page, config }: SettingsEditorProps): ReactElement {
     execute: (values: SettingValues) => updateAuthConfig(client, buildConfigPatch(page, config, values)),
     invalidates: [AUTH_CONFIG_KEY],
     onSuccess(savedConfig) {
-      guard.leave(closeScreen);
+      guard.leave();
       queryClient.setQueryData(getQueryKey(AUTH_CONFIG_KEY), savedConfig);
     },
   });
