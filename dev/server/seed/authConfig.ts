@@ -1,4 +1,5 @@
 import type { Project } from '../state';
+import { UNUSED_AUTH_SETTINGS } from './unusedAuthSettings';
 
 export type AuthConfig = Record<string, string | number | boolean | null>;
 
@@ -14,6 +15,7 @@ const PROVIDER_DEFAULTS = PROVIDER_IDS.flatMap((id) => [
 ]);
 
 const DEFAULT_CONFIG: AuthConfig = {
+  ...UNUSED_AUTH_SETTINGS,
   ...Object.fromEntries(PROVIDER_DEFAULTS),
   external_apple_additional_client_ids: null,
   external_google_additional_client_ids: null,
@@ -65,7 +67,6 @@ const SHOP_CONFIG: AuthConfig = {
   smtp_sender_name: 'Northwind',
 };
 
-/** Holds the settings that the app reads; the platform has about twice as many. */
 export function createSeedAuthConfig({ seedName }: Project): AuthConfig {
   return { ...DEFAULT_CONFIG, ...(seedName === 'shop' && SHOP_CONFIG) };
 }
