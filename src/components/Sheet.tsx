@@ -72,7 +72,8 @@ function SheetPanel({ title, subtitle, icon, tone, onClose, footer, isTall, chil
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          isTall ? styles.tallPanel : { paddingBottom: Math.max(insets.bottom, space.lg) },
+          isTall && styles.tallPanel,
+          (!isTall || footer !== undefined) && { paddingBottom: Math.max(insets.bottom, space.lg) },
           offsetStyle,
         ]}
       >
