@@ -97,24 +97,14 @@ export function SqlWorkspace({ initialText }: { initialText: string }): ReactEle
           {isKeyboardOpen && (
             <IconButton isPlain icon="chevron-down" label="Hide keyboard" onPress={Keyboard.dismiss} />
           )}
-          {state.status === 'running' ? (
-            <Button
-              isCompact
-              variant="destructive"
-              icon="stop"
-              label="Cancel"
-              isLoading={state.isCancelling}
-              onPress={state.cancel}
-            />
-          ) : (
-            <Button
-              isCompact
-              icon="play"
-              label={hasSelection ? 'Run selection' : 'Run'}
-              isDisabled={!canRun}
-              onPress={() => runEditor('run')}
-            />
-          )}
+          <Button
+            isCompact
+            icon="play"
+            label={hasSelection ? 'Run selection' : 'Run'}
+            isDisabled={!canRun}
+            isLoading={state.status === 'running'}
+            onPress={() => runEditor('run')}
+          />
         </EditorPane>
       </View>
       <View style={isKeyboardOpen ? styles.hiddenResults : styles.results}>
@@ -141,7 +131,7 @@ export function SqlWorkspace({ initialText }: { initialText: string }): ReactEle
       {openSheet?.type === 'replace' && (
         <Dialog
           title="Discard your SQL?"
-          message="What you typed has not been run, so History doesn't have it."
+          message="Save it as a snippet first if you still need it."
           cancelLabel="Keep editing"
           onCancel={closeSheet}
           action={{ label: 'Discard', variant: 'destructive', onPress: () => replaceText(openSheet.sql) }}

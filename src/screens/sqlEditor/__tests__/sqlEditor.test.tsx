@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   confirmAction,
@@ -159,6 +160,18 @@ describe('editing', () => {
       autoCorrect: false,
       autoCapitalize: 'none',
     });
+  });
+
+  it('gives the space of the results to the editor while the keyboard is open', async () => {
+    await openEditor();
+
+    await jest.mocked(useKeyboardState).withImplementation(
+      () => 300,
+      () => typeText('SQL', 'select'),
+    );
+
+    expect(screen.getByLabelText('Hide keyboard')).toBeOnTheScreen();
+    expect(screen.queryByText('Start with')).toBeNull();
   });
 
   it('asks before a snippet replaces text that was never run', async () => {

@@ -19,7 +19,7 @@ const COMPLETION_ICONS = {
   keyword: undefined,
   schema: 'folder-outline',
   table: 'grid-outline',
-  column: 'reorder-two-outline',
+  column: undefined,
 } as const;
 
 const catalogTableSchema = z.object({

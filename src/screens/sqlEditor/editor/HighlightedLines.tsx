@@ -47,5 +47,10 @@ export function HighlightedLines({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  error: { color: colors.error, backgroundColor: getTint(colors.error), textDecorationLine: 'underline' },
+  error: {
+    color: colors.onSurface,
+    textDecorationColor: colors.error,
+    backgroundColor: getTint(colors.error),
+    textDecorationLine: 'underline',
+  },
 }));

@@ -8,6 +8,8 @@ import { createStyles, space, typography, useTheme } from '../../../theme';
 import { HighlightedLines } from './HighlightedLines';
 import type { Editor } from './useEditorContent';
 
+const SELECTION_ALPHA = '55';
+
 interface SqlInputProps {
   ref: Ref<TextInput>;
   editor: Editor;
@@ -47,7 +49,7 @@ export function SqlInput({ ref, editor, tokens, errorOffset, onFocusChange }: Sq
         textBreakStrategy="simple"
         disableFullscreenUI
         // Android fills the selection with this exact color, where iOS derives a translucent one.
-        selectionColor={Platform.select({ android: colors.outline, default: colors.accent })}
+        selectionColor={Platform.select({ android: `${colors.accent}${SELECTION_ALPHA}`, default: colors.accent })}
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         style={[StyleSheet.absoluteFill, styles.metrics, tokens !== null && styles.invisibleText]}

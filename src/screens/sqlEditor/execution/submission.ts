@@ -19,8 +19,8 @@ const READ_ONLY_MESSAGES: Record<ReadOnlyViolation, string> = {
 };
 
 const EFFECT_SENTENCES: Record<DestructiveEffect, string> = {
-  drop: "What DROP or TRUNCATE removes can't be brought back.",
-  delete: "Deleted rows can't be brought back.",
+  drop: "DROP and TRUNCATE can't be undone.",
+  delete: 'DELETE removes rows for good.',
   update_all: 'An UPDATE without WHERE changes every row.',
   alter: 'ALTER can break apps that use this database.',
   opaque: "Rowdeck can't tell what this code changes.",

@@ -3,16 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState, NoMatchState } from '../../../components/EmptyState';
 import { GroupedList } from '../../../components/GroupedList';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
 import { QueryView } from '../../../components/QueryView';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Toolbar } from '../../../components/Toolbar';
 import { WriteStatus } from '../../../components/WriteStatus';
-import { formatQuantity } from '../../../format/counts';
-import { formatAge, formatDuration } from '../../../format/dates';
 import { matchesSearch } from '../../../format/text';
 import { useNow } from '../../../hooks/useNow';
 import { useProject } from '../../../hooks/useProject';
@@ -26,12 +21,7 @@ import {
 } from '../../../persistence/queryHistory';
 import { useServices } from '../../../services/ServicesContext';
 import { HISTORY_QUERY_KEY } from '../execution/useSqlRunner';
-import { getSqlPreview } from './sqlPreview';
-
-function formatMetadata({ ranAt, rowCount, durationMs }: HistoryEntry, nowMs: number): string {
-  const rowLabel = rowCount === null ? null : formatQuantity(rowCount, 'row');
-  return [formatAge(Date.parse(ranAt), nowMs), rowLabel, formatDuration(durationMs)].filter(Boolean).join(' · ');
-}
+import { HistoryRow } from './HistoryRow';
 
 function ClearHistoryButton(): ReactElement {
   const { database } = useServices();
@@ -69,23 +59,6 @@ function HistoryList({ onLoad }: { onLoad: (sql: string) => void }): ReactElemen
   const [searchText, setSearchText] = useState('');
   const historyQuery = useProjectQuery(HISTORY_QUERY_KEY, () => listHistoryEntries(database, project));
 
-  function renderEntry(entry: HistoryEntry): ReactElement {
-    return (
-      <ListRow
-        isTitleMono
-        title={getSqlPreview(entry.sql)}
-        metadata={formatMetadata(entry, nowMs)}
-        description={entry.error ?? undefined}
-        leading={
-          entry.error === null ? <IconTile icon="checkmark" tone="success" /> : <IconTile icon="close" tone="error" />
-        }
-        trailing={entry.isRedacted && <Pill icon="eye-off" label="Redacted" />}
-        hasChevron={false}
-        onPress={() => onLoad(entry.sql)}
-      />
-    );
-  }
-
   function renderEntries(entries: HistoryEntry[]): ReactElement {
     if (entries.length === 0) {
       const message = `The last ${MAX_HISTORY_ENTRY_COUNT} queries that you run show up here.`;
@@ -100,7 +73,8 @@ function HistoryList({ onLoad }: { onLoad: (sql: string) => void }): ReactElemen
         <GroupedList
           sections={[{ key: 'history', items }]}
           getKey={(entry) => entry.id}
-          renderItem={renderEntry}
+          hasIcons={false}
+          renderItem={(entry) => <HistoryRow entry={entry} nowMs={nowMs} onPress={() => onLoad(entry.sql)} />}
           onRefresh={historyQuery.refetch}
           footer={items.length === entries.length && <ClearHistoryButton />}
           empty={<NoMatchState noun="queries" onClear={() => setSearchText('')} />}

@@ -38,11 +38,18 @@ function SnippetList({ onCreate, onLoad, onManage }: SnippetListProps): ReactEle
 
   function renderSnippet(snippet: ListedSnippet): ReactElement {
     const rowProps = { title: snippet.title, hasChevron: false, onPress: () => onLoad(snippet.sql) };
-    if (!('id' in snippet)) return <ListRow {...rowProps} icon="sparkles-outline" description={snippet.description} />;
+    if (!('id' in snippet))
+      return <ListRow {...rowProps} icon="code-slash-outline" description={snippet.description} />;
     return (
       <View style={styles.row}>
         <View style={styles.rowMain}>
-          <ListRow {...rowProps} icon="bookmark-outline" metadata={getSqlPreview(snippet.sql)} />
+          <ListRow
+            {...rowProps}
+            icon="bookmark-outline"
+            metadata={getSqlPreview(snippet.sql)
+              .map(({ text }) => text)
+              .join('')}
+          />
         </View>
         <IconButton
           isPlain

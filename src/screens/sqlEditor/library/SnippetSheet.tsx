@@ -63,7 +63,7 @@ export function SnippetSheet({ snippet, editorText, onClose }: SnippetSheetProps
         </>
       }
     >
-      <CodeBox code={snippet.sql} copyLabel="Copy SQL" />
+      <CodeBox code={snippet.sql} />
     </Sheet>
   );
 }

@@ -1,6 +1,9 @@
-const MAX_PREVIEW_LENGTH = 200;
+import { highlightSql, type HighlightSpan } from '../../../sql/highlighting';
 
-/** The start of `sql` on one line, for a list row. */
-export function getSqlPreview(sql: string): string {
-  return sql.trimStart().slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ').trimEnd();
+const MAX_PREVIEW_LENGTH = 300;
+
+/** The start of `sql` without line breaks, for a list row. It is highlighted first, because a line break ends a comment. */
+export function getSqlPreview(sql: string): HighlightSpan[] {
+  const spans = highlightSql(sql.trim().slice(0, MAX_PREVIEW_LENGTH));
+  return spans.map(({ kind, text }) => ({ kind, text: text.replace(/\s+/g, ' ') }));
 }

@@ -14,14 +14,18 @@ const NOTABLE_COST_SHARE = 0.1;
 const DOMINANT_COST_SHARE = 0.4;
 
 function formatFigures({ cost, estimatedRowCount, actual }: PlanStep): string {
-  return [
-    cost !== undefined && `cost ${formatCount(Math.round(cost))}`,
+  const estimates = [
     estimatedRowCount !== undefined && `~${formatQuantity(estimatedRowCount, 'row')}`,
-    actual && `${formatCount(actual.rowCount)} actual`,
+    cost !== undefined && `cost ${formatCount(Math.round(cost))}`,
+  ];
+  const measurements = [
+    actual && `actual ${formatQuantity(actual.rowCount, 'row')}`,
     actual?.durationMs !== undefined && `${actual.durationMs.toFixed(1)} ms`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return [estimates, measurements]
+    .map((figures) => figures.filter(Boolean).join(' · '))
+    .join('\n')
+    .trim();
 }
 
 function PlanStepRow({ step }: { step: PlanStep }): ReactElement {

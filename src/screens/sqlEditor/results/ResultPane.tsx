@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { ListRow } from '../../../components/ListRow';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { STARTER_SNIPPETS } from '../../../sql/editor/starterSnippets';
+import { space } from '../../../theme';
 import type { RunState } from '../execution/useSqlRunner';
 import { FailureView } from './FailureView';
 import { StatusLine } from './StatusLine';
@@ -22,7 +25,18 @@ export function ResultPane({ state, onLoadSql, onShowError }: ResultPaneProps): 
   if (state.status === 'running') {
     return (
       <>
-        <StatusLine icon="hourglass-outline" color="accent" text={state.isCancelling ? 'Stopping…' : 'Running…'} />
+        <StatusLine icon="hourglass-outline" color="accent" text={state.isCancelling ? 'Stopping…' : 'Running…'}>
+          {/* Not in the position of Run, where a late tap would run the SQL a second time. */}
+          <Button
+            isCompact
+            variant="destructive"
+            icon="stop"
+            label="Cancel"
+            isLoading={state.isCancelling}
+            onPress={state.cancel}
+            style={styles.cancel}
+          />
+        </StatusLine>
         <ListSkeleton />
       </>
     );
@@ -33,7 +47,7 @@ export function ResultPane({ state, onLoadSql, onShowError }: ResultPaneProps): 
         {STARTER_SNIPPETS.map(({ title, description, sql }) => (
           <ListRow
             key={title}
-            icon="sparkles-outline"
+            icon="code-slash-outline"
             title={title}
             description={description}
             hasChevron={false}
@@ -44,3 +58,5 @@ export function ResultPane({ state, onLoadSql, onShowError }: ResultPaneProps): 
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({ cancel: { marginRight: space.md } });
