@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { BannerProps } from '../components/Banner';
 import { BillingError, type BillingErrorKind } from '../services/billing';
 import { useServices } from '../services/ServicesContext';
-import { requestEntitlement } from '../state/entitlement';
+import { getIsPro, requestEntitlement } from '../state/entitlement';
 import { runSystemPrompt } from '../state/lockStatus';
 
 type PurchaseMethod = 'subscribe' | 'restore';
@@ -18,7 +18,7 @@ const ERROR_NOTICES: Record<BillingErrorKind, BannerProps> = {
   pending: {
     icon: 'time-outline',
     title: 'Purchase pending',
-    message: 'Pro unlocks as soon as the store approves it.',
+    message: 'Pro unlocks once the store approves it. Use Restore to check.',
   },
   failed: {
     icon: 'alert-circle-outline',
@@ -40,6 +40,13 @@ const NOTHING_TO_RESTORE: BannerProps = {
   message: 'This store account has no active subscription.',
 };
 
+const RESTORE_FAILED: BannerProps = {
+  icon: 'alert-circle-outline',
+  tone: 'error',
+  title: "Couldn't restore",
+  message: 'Check your connection and try again.',
+};
+
 interface EntitlementRequest {
   request: (method: PurchaseMethod) => void;
   pendingMethod: PurchaseMethod | undefined;
@@ -49,16 +56,29 @@ interface EntitlementRequest {
 
 export function useEntitlementRequest(): EntitlementRequest {
   const services = useServices();
-  const { mutate, isPending, variables, data, error } = useMutation({
+  const {
+    mutate,
+    isPending,
+    variables,
+    data: hasUnlockedPro,
+    error,
+  } = useMutation({
     networkMode: 'always',
     gcTime: 0,
-    mutationFn: (method: PurchaseMethod) => runSystemPrompt(services, () => requestEntitlement(services, method)),
+    async mutationFn(method: PurchaseMethod) {
+      await runSystemPrompt(services, () => requestEntitlement(services, method));
+      return getIsPro(services);
+    },
   });
 
   function getNotice(): BannerProps | null {
-    if (error) return ERROR_NOTICES[error instanceof BillingError ? error.kind : 'failed'];
-    if (data?.isPro === false) return variables === 'restore' ? NOTHING_TO_RESTORE : ERROR_NOTICES.failed;
-    return null;
+    if (hasUnlockedPro || isPending || variables === undefined) return null;
+    const errorKind = error instanceof BillingError ? error.kind : 'failed';
+    if (variables === 'subscribe' || errorKind === 'unavailable' || errorKind === 'pending') {
+      return ERROR_NOTICES[errorKind];
+    }
+    if (errorKind === 'cancelled') return null;
+    return error ? RESTORE_FAILED : NOTHING_TO_RESTORE;
   }
 
   return {

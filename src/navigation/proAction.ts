@@ -13,7 +13,8 @@ export function useProAction(): (action: () => void) => void {
   return (action) => {
     if (getIsPro(services)) return action();
     getStore(services).setState({ pendingAction: action });
-    router.push('/paywall');
+    // Unlike push, navigate opens one Paywall for a double tap.
+    router.navigate('/paywall');
   };
 }
 

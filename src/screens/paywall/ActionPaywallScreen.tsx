@@ -11,6 +11,9 @@ export function ActionPaywallScreen(): ReactElement {
   const services = useServices();
   const isPro = useIsPro();
 
+  // An action that the user abandoned must not run after a later purchase.
+  useEffect(() => () => void takePendingProAction(services), [services]);
+
   useEffect(() => {
     if (!isPro) return;
     goBack();

@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
+import { Banner, type BannerProps } from '../../components/Banner';
+import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
@@ -11,7 +12,8 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { useEntitlementRequest } from '../../hooks/useEntitlementRequest';
 import { useServices } from '../../services/ServicesContext';
-import { space } from '../../theme';
+import { useHasGraceEnded } from '../../state/entitlement';
+import { size, space } from '../../theme';
 
 const PRO_FEATURES: ListRowProps[] = [
   { icon: 'terminal-outline', title: 'SQL editor', description: 'Run any query, with snippets and history' },
@@ -22,9 +24,17 @@ const PRO_FEATURES: ListRowProps[] = [
   { icon: 'key-outline', title: 'API keys', description: 'Reveal and copy project keys' },
 ];
 
+const UNCONFIRMED_NOTICE: BannerProps = {
+  icon: 'time-outline',
+  title: "Couldn't confirm your subscription",
+  message: 'Pro works for 7 days without the store. Connect, then use Restore.',
+};
+
 export function PaywallScreen(): ReactElement {
   const { billing } = useServices();
-  const { request, pendingMethod, notice } = useEntitlementRequest();
+  const { request, pendingMethod, notice: requestNotice } = useEntitlementRequest();
+  const hasGraceEnded = useHasGraceEnded();
+  const notice = requestNotice ?? (hasGraceEnded ? UNCONFIRMED_NOTICE : null);
   const { data: priceLabel } = useQuery({
     queryKey: ['priceLabel'],
     queryFn: async () => (await billing.getPriceLabel?.()) ?? null,
@@ -53,6 +63,7 @@ export function PaywallScreen(): ReactElement {
         }
       >
         <View style={styles.hero}>
+          <BrandMark width={size.touchTarget} />
           <Text variant="hero" isCentered>
             Every tool, in your pocket.
           </Text>
@@ -70,4 +81,4 @@ export function PaywallScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: space.sm, paddingVertical: space.lg } });
+const styles = StyleSheet.create({ hero: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg } });
