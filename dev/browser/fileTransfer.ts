@@ -16,9 +16,12 @@ export const browserFilePicker: FilePicker = {
 };
 
 export const browserUploader: Uploader = {
-  async uploadFile({ url, file, headers, signal, onProgress }) {
+  async uploadFile({ url, file, fields, headers, signal, onProgress }) {
     const form = new FormData();
+    Object.entries(fields).forEach(([name, value]) => form.append(name, value));
     form.append('file', new Blob([await (await fetch(file.uri)).blob()], { type: file.mimeType }), file.name);
+
+    signal.throwIfAborted();
 
     // fetch does not report upload progress.
     return new Promise((resolve, reject) => {

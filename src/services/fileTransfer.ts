@@ -24,14 +24,21 @@ export const expoFilePicker: FilePicker = {
       byteCount: new File(uri).size,
     }));
   },
-  deleteCopy: (file) => new File(file.uri).delete(),
+  deleteCopy({ uri }) {
+    const copy = new File(uri);
+    // The system may already have purged the cache directory.
+    if (copy.exists) copy.delete();
+  },
 };
 
 export interface UploadRequest {
   url: string;
   file: PickedFile;
+  /** Form fields, which are sent before the file. */
+  fields: Record<string, string>;
   headers: Record<string, string>;
   signal: AbortSignal;
+  /** Both counts include the multipart framing. */
   onProgress: (progress: { bytesSent: number; totalBytes: number }) => void;
 }
 
@@ -41,12 +48,15 @@ export interface Uploader {
 }
 
 export const expoUploader: Uploader = {
-  uploadFile: ({ url, file, headers, signal, onProgress }) =>
+  uploadFile: ({ url, file, fields, headers, signal, onProgress }) =>
     new File(file.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType: file.mimeType,
+      parameters: fields,
       headers,
+      // An iOS background session outlives the app with the project key, and waits instead of reporting a lost connection.
+      sessionType: 'foreground',
       signal,
       onProgress,
     }),

@@ -1,10 +1,20 @@
-import type { FilePicker, PickedFile, Uploader } from '../../src/services/fileTransfer';
+import type { FilePicker, PickedFile, Uploader, UploadRequest } from '../../src/services/fileTransfer';
+
+type Transfer = (request: UploadRequest, send: () => Promise<Response>) => Promise<Response>;
+
+interface HeldUpload {
+  request: UploadRequest;
+  resume: () => void;
+  dropConnection: () => void;
+}
 
 /** A picker that returns the files given to `selectFile`, and an uploader that sends their bytes with `fetch`. */
 export function createFakeFileTransfer(sendRequest: typeof fetch) {
   const contentsByUri = new Map<string, Uint8Array>();
   const selectedFiles: PickedFile[] = [];
   let fileCount = 0;
+  const sendDirectly: Transfer = (_request, send) => send();
+  let transfer = sendDirectly;
 
   function selectFile(name: string, mimeType: string, content: Uint8Array) {
     const uri = `file:///cache/${(fileCount += 1)}`;
@@ -17,14 +27,43 @@ export function createFakeFileTransfer(sendRequest: typeof fetch) {
     deleteCopy: ({ uri }) => void contentsByUri.delete(uri),
   };
 
+  function sendForm({ url, file, fields, headers, signal }: UploadRequest) {
+    const body = new FormData();
+    Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+    body.append('file', new Blob([contentsByUri.get(file.uri)!], { type: file.mimeType }), 'copy');
+    return sendRequest(url, { method: 'POST', headers, body, signal });
+  }
+
   const uploader: Uploader = {
-    async uploadFile({ url, file, headers, signal }) {
-      const body = new FormData();
-      body.append('file', new Blob([contentsByUri.get(file.uri)!], { type: file.mimeType }), file.name);
-      const response = await sendRequest(url, { method: 'POST', headers, body, signal });
+    async uploadFile(request) {
+      const response = await transfer(request, () => sendForm(request));
       return { status: response.status, headers: Object.fromEntries(response.headers), body: await response.text() };
     },
   };
 
-  return { filePicker: { ...filePicker, selectFile, contentsByUri }, uploader };
+  /** Keeps every later upload in progress until the test resumes or drops it. Returns the growing list. */
+  function holdUploads() {
+    const heldUploads: HeldUpload[] = [];
+    transfer = (request, send) =>
+      new Promise((resolve, reject) => {
+        const dropConnection = () => reject(new Error('The network connection was lost.'));
+        request.signal.addEventListener('abort', dropConnection);
+        heldUploads.push({ request, resume: () => resolve(send()), dropConnection });
+      });
+    return heldUploads;
+  }
+
+  /** The next upload reaches the server, and its response does not reach the app. */
+  function loseNextResponse() {
+    transfer = async (_request, send) => {
+      transfer = sendDirectly;
+      await send();
+      throw new Error('The network connection was lost.');
+    };
+  }
+
+  return {
+    filePicker: { ...filePicker, selectFile, contentsByUri },
+    uploader: { ...uploader, holdUploads, loseNextResponse },
+  };
 }

@@ -1,0 +1,1 @@
+export { BucketListScreen as default } from '../../../../../screens/storage/BucketListScreen';

@@ -1,0 +1,8 @@
+import { useProject } from '../../hooks/useProject';
+import { useIsOffline } from '../../state/connection';
+
+/** For a control that leads to a write which another component or the upload queue performs. */
+export function useIsWriteDisabled(): boolean {
+  const { isReadOnly } = useProject();
+  return useIsOffline() || isReadOnly;
+}
