@@ -7,6 +7,8 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'dist');
 const PLATFORMS = ['ios', 'android'] as const;
 const BUDGET_BYTES = { bytecode: 7_500_000, assets: 4_000_000 };
 const DEVELOPMENT_SOURCE = /^\/(dev|test|e2e|bench|scripts)\/|^\/src\/.*__tests__\/|\/node_modules\/expo-dev-/;
+const TELEMETRY_SOURCE =
+  /\/node_modules\/[^/]*(sentry|firebase|amplitude|segment|mixpanel|posthog|bugsnag|datadog|telemetry|analytics|netinfo|expo-(updates|insights|observe))/;
 /** The stand-in's token as a string literal, or anything shaped like a real access token or secret key. */
 const TOKEN_PATTERN = /(['"`])(Bearer )?good\1|sbp_\w{40,}|sb_secret_[\w-]{20,}/;
 
@@ -43,7 +45,9 @@ function findSourceProblems(platform: Platform, bundlePath: string): string[] {
   const { sources } = readOutputJson<{ sources: string[] }>(`${bundlePath}.map`);
   // Guards DEVELOPMENT_SOURCE against a change in how the source map spells paths.
   if (!sources.includes('/index.ts')) return [`${platform}: the source map does not list /index.ts`];
-  return sources.filter((source) => DEVELOPMENT_SOURCE.test(source)).map((source) => `${platform}: bundles ${source}`);
+  return sources
+    .filter((source) => DEVELOPMENT_SOURCE.test(source) || TELEMETRY_SOURCE.test(source))
+    .map((source) => `${platform}: bundles ${source}`);
 }
 
 function checkSize(platform: Platform, kind: keyof typeof BUDGET_BYTES, relativePaths: string[]): string[] {

@@ -25,9 +25,12 @@ export function formatAge(timeMs: number, nowMs: number): string {
   return `${Math.floor(ageMs / HOUR_MS)} h ago`;
 }
 
-/** `184 ms`, `2.4 s`, `3 min 5 s`. */
+/** `184 ms`, `2.4 s`, `3 min 5 s`, `2 h 10 min`. */
 export function formatDuration(durationMs: number): string {
   if (durationMs < SECOND_MS) return `${Math.round(durationMs)} ms`;
   if (durationMs < MINUTE_MS) return `${(durationMs / SECOND_MS).toFixed(1)} s`;
+  if (durationMs >= HOUR_MS) {
+    return `${Math.floor(durationMs / HOUR_MS)} h ${Math.floor((durationMs % HOUR_MS) / MINUTE_MS)} min`;
+  }
   return `${Math.floor(durationMs / MINUTE_MS)} min ${Math.floor((durationMs % MINUTE_MS) / SECOND_MS)} s`;
 }
