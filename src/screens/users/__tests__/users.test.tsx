@@ -32,7 +32,7 @@ describe('the user list', () => {
     await screen.findByText('mara@example.com');
     await typeText('Search users', 'Tomas@');
     await screen.findByText('Users · 1');
-    expect(screen.queryByText('mara@example.com')).toBeNull();
+    expect(screen.queryByText('mara@example.com')).not.toBeOnTheScreen();
 
     await pressLabel('Clear search');
 
@@ -109,7 +109,7 @@ describe('a user', () => {
     await confirmAction('Delete for good');
 
     await screen.findByText('mara@example.com');
-    await waitFor(() => expect(screen.queryByText('tomas@example.com')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('tomas@example.com')).not.toBeOnTheScreen());
   });
 
   it('cannot be changed while offline', async () => {
