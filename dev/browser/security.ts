@@ -1,10 +1,12 @@
-import type { Biometrics } from '../../src/services/biometrics';
+import type { AuthenticationResult, Biometrics } from '../../src/services/biometrics';
 import type { ScreenCapture } from '../../src/services/screenCapture';
 
-/** A phone whose biometric check always succeeds. */
+const RESULT_KEY = 'fake-biometrics.result';
+
+/** A phone whose biometric check succeeds, unless localStorage holds another result under `RESULT_KEY`. */
 export const browserBiometrics: Biometrics = {
   getDeviceSecurity: async () => 'biometric',
-  authenticate: async () => 'success',
+  authenticate: async () => (localStorage.getItem(RESULT_KEY) as AuthenticationResult | null) ?? 'success',
 };
 
 /** A browser cannot block screenshots. */
