@@ -56,7 +56,7 @@ test('about and tokens', async ({ page, openApp, standIn }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Licenses');
   await captureScreen(page, 'settings-licenses');
-  await tapButton(page, /dagre/);
+  await tapButton(page, /ibm-plex-sans/);
   await captureScreen(page, 'settings-license');
 
   await page.goto('/tokens/new');

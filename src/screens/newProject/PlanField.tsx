@@ -19,7 +19,10 @@ interface PlanSummary {
   tone?: Tone;
 }
 
-const NO_ORGANIZATION: PlanSummary = { title: 'Set by the organization', description: 'Choose one to see the cost.' };
+const NO_ORGANIZATION: PlanSummary = {
+  title: 'Set by the organization',
+  description: 'Choose one above to see the cost.',
+};
 const LOADING: PlanSummary = { title: 'Checking the plan…', description: 'A paid plan bills each project.' };
 const UNKNOWN_PLAN: PlanSummary = {
   title: "Couldn't read the plan",

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SelectField } from '../../components/SelectField';
+import { Text } from '../../components/Text';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
@@ -24,7 +25,7 @@ export function ProjectForm({ organizations }: { organizations: Organization[] }
     resolver: zodResolver(newProjectFormSchema),
     defaultValues: { organizationSlug: onlyOrganization?.slug ?? '', name: '', password: '', regionCode: '' },
   });
-  const { isDirty } = useFormState({ control });
+  const { isDirty, errors } = useFormState({ control });
   const { field: organizationField, fieldState } = useController({ control, name: 'organizationSlug' });
   const regionSelection = useRegionSelection(organizationField.value, useWatch({ control, name: 'regionCode' }));
   const guard = useUnsavedChangesGuard(isDirty);
@@ -47,6 +48,12 @@ export function ProjectForm({ organizations }: { organizations: Organization[] }
           {getFieldErrors(creation.error).length === 0 && (
             <WriteStatus write={creation} failureTitle="Couldn't create the project" />
           )}
+          {/* The field in error may be scrolled out of view. */}
+          {Object.keys(errors).length > 0 && (
+            <Text variant="label" color="error" isCentered>
+              Check the fields marked in red.
+            </Text>
+          )}
           <Button
             label="Create project"
             isLoading={creation.isPending}
@@ -63,10 +70,10 @@ export function ProjectForm({ organizations }: { organizations: Organization[] }
         onChange={organizationField.onChange}
         error={fieldState.error?.message}
       />
+      <PlanField organizationSlug={organizationField.value} />
       <FormTextField control={control} name="name" label="Name" placeholder="my-project" />
       <PasswordField control={control} />
       <RegionField control={control} selection={regionSelection} />
-      <PlanField organizationSlug={organizationField.value} />
       {guard.dialog}
     </ScrollBody>
   );

@@ -26,13 +26,14 @@ interface RegionFieldProps {
 export function RegionField({ control, selection }: RegionFieldProps): ReactElement {
   const { regions, selectedRegion, isLoading, isFallback, refetch } = selection;
   const { field, fieldState } = useController({ control, name: 'regionCode' });
+  const idlePlaceholder = regions.length === 0 ? 'Choose an organization first' : 'Choose';
 
   return (
     <>
       <SelectField
         label="Region"
-        placeholder={isLoading ? 'Loading regions…' : undefined}
-        help="Pick the one closest to your users. It cannot be changed later."
+        placeholder={isLoading ? 'Loading regions…' : idlePlaceholder}
+        help="Pick one near your users. It cannot be changed."
         options={regions.map(createOption)}
         value={selectedRegion?.code}
         onChange={field.onChange}

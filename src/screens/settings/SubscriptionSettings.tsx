@@ -20,7 +20,7 @@ export function SubscriptionSettings(): ReactElement {
   const { request, pendingMethod, notice } = useEntitlementRequest();
 
   function describeStatus(): string {
-    if (!entitlement?.isPro) return 'SQL editor, files, API tools and more';
+    if (!entitlement?.isPro) return 'See what it unlocks';
     if (!isPro) return "Couldn't confirm your subscription. Connect and restore it.";
     if (entitlement.expiresAt === null) return 'Every tool is unlocked';
     return `Paid until ${formatDate(Date.parse(entitlement.expiresAt), nowMs)}`;

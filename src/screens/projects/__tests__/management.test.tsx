@@ -123,6 +123,7 @@ describe('Overview', () => {
     });
 
     expect(await screen.findByText('Unhealthy')).toBeOnTheScreen();
+    expect(screen.getByText('Degraded')).toBeOnTheScreen();
   });
 
   it.each(['Restart', 'Pause'])('sends %s only after the typed confirmation', async (command) => {
