@@ -110,7 +110,8 @@ export function SqlWorkspace({ initialText }: { initialText: string }): ReactEle
       <View style={isKeyboardOpen ? styles.hiddenResults : styles.results}>
         <EditorNotices runRefusal={runRefusal} formatRefusal={formatting.refusal} hasSecret={hasSecret} />
         <ResultPane
-          state={state}
+          // An earlier result under a refusal would read as the result of the refused SQL.
+          state={runRefusal ? { status: 'idle' } : state}
           onLoadSql={loadSql}
           onShowError={errorOffset === null ? undefined : () => showError(errorOffset)}
         />

@@ -216,6 +216,7 @@ describe('secrets', () => {
     await pressLabel('Run');
 
     expect(await screen.findByText(/^History doesn't keep secrets/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^1 row/)).toBeNull();
     expect(getSentBatches(app)).toHaveLength(1);
   });
 
