@@ -14,7 +14,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['./test/screenTestSetup.ts'],
     transform: {
       // Source files pass through React Compiler, as they do in the app.
-      '^<rootDir>/src/(?!.*__tests__).*\\.tsx?$': [
+      '^(?!.*(node_modules|__tests__)).*/src/.*\\.tsx?$': [
         'babel-jest',
         { caller: { ...caller, supportsReactCompiler: true } },
       ],
