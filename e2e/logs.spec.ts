@@ -54,5 +54,5 @@ test('look back searches the database log on the server', async ({ page, openApp
     .getByRole('button', { name: /ERROR .*customers_email_key/ })
     .first()
     .tap();
-  await expect(page.getByText(/insert into customers/)).toBeVisible();
+  await expect(page.getByText(/^insert into customers/)).toBeVisible();
 });

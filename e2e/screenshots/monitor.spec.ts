@@ -54,7 +54,7 @@ test('usage', async ({ page, openApp, standIn }) => {
   await page.getByRole('slider', { name: 'Database size by day' }).tap();
   await captureScreen(page, 'usage-30-days');
 
-  const buckets = [4, 5, 5, 0, 6, 0, 7, 7].map((megabytes, index) => ({
+  const buckets = [4, 5, 5, 5, 0, 6, 7, 0].map((megabytes, index) => ({
     start_at: new Date(Date.now() - (7 - index) * 86_400_000).toISOString(),
     quantity: megabytes * 1e8,
   }));
@@ -62,7 +62,7 @@ test('usage', async ({ page, openApp, standIn }) => {
   standIn.addFault({ path: '/meters/database_size', effect: { status: 200, body } });
   standIn.addFault({ path: 'api-counts', effect: 'server_error' });
   await page.reload();
-  await captureWithText(page, /^5 of 7 days/, 'usage-failure-and-gaps');
+  await captureWithText(page, /^Data for 5 of 7 days/, 'usage-failure-and-gaps');
 });
 
 test('metrics', async ({ page, openApp, executeSql }) => {

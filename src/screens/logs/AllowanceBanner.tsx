@@ -11,7 +11,7 @@ export function AllowanceBanner({ onRetry }: { onRetry: () => unknown }): ReactE
         icon="card-outline"
         tone="error"
         title="Log allowance used up"
-        message="This organization has used its allowance for log queries, so logs have stopped. Check its usage and billing."
+        message="Logs have stopped. Check the organization's usage and billing."
         action={{ label: 'Retry', onPress: () => onRetry() }}
       />
     </Toolbar>

@@ -49,7 +49,7 @@ export function LiveLogs(props: LiveLogsProps): ReactElement {
 
   const query = {
     data: shownBuffer.polledAtMs === null && !isAllowanceUsedUp ? undefined : entries,
-    error: isAllowanceUsedUp ? null : stream.error,
+    error: isAllowanceUsedUp || isIdle ? null : stream.error,
     // The rate limit banner retries by itself, which must not restart a stopped stream.
     refetch: () => isStreaming && stream.poll(),
   };

@@ -68,6 +68,11 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
     setRange(LOOK_BACK_RANGES.find((candidate) => candidate.durationMs === durationMs));
   }
 
+  function changeSource(newSource: LogSource): void {
+    idleTimeout.resume();
+    setSource(newSource);
+  }
+
   function changeSearchText(searchText: string): void {
     idleTimeout.recordActivity();
     setFilter({ ...filter, searchText });
@@ -83,7 +88,7 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
       source={source}
       level={filter.level}
       levelCounts={levelCounts}
-      onSourceChange={setSource}
+      onSourceChange={changeSource}
       onLevelChange={(level) => setFilter({ ...filter, level })}
     />
   );

@@ -41,25 +41,6 @@ export function getPollStartMs(buffer: LogBuffer, nowMs: number): number {
   return polledAtMs === null ? nowMs - FIRST_WINDOW_MS : Math.min(polledAtMs, nowMs) - OVERLAP_MS;
 }
 
-/** Merges two lists that are sorted newest first, up to BUFFER_CAPACITY. */
-function mergeSortedEntries(left: readonly LogEntry[], right: readonly LogEntry[]): LogEntry[] {
-  const merged: LogEntry[] = [];
-  let leftIndex = 0;
-  let rightIndex = 0;
-  while (merged.length < BUFFER_CAPACITY) {
-    const leftEntry = left[leftIndex];
-    const rightEntry = right[rightIndex];
-    if (leftEntry && (!rightEntry || compareNewestFirst(leftEntry, rightEntry) < 0)) {
-      merged.push(leftEntry);
-      leftIndex += 1;
-    } else if (rightEntry) {
-      merged.push(rightEntry);
-      rightIndex += 1;
-    } else break;
-  }
-  return merged;
-}
-
 function findGap(buffer: LogBuffer, page: LogPage): LogGap | null {
   const oldestEntry = page.entries.at(-1);
   if (!page.isFull || !oldestEntry || buffer.polledAtMs === null) return null;
@@ -80,7 +61,7 @@ export function mergePage(previousBuffer: LogBuffer, page: LogPage): LogBuffer {
   }
   if (newEntries.length === 0) return { ...buffer, polledAtMs: page.requestedAtMs };
 
-  const entries = mergeSortedEntries(buffer.entries, newEntries.sort(compareNewestFirst));
+  const entries = [...newEntries, ...buffer.entries].sort(compareNewestFirst).slice(0, BUFFER_CAPACITY);
   const oldestHeldMs = entries.at(-1)?.timestampMs ?? Infinity;
   const newGap = findGap(buffer, page);
   const heldGaps = buffer.gaps.filter((gap) => gap.timestampMs >= oldestHeldMs);

@@ -6,9 +6,8 @@ import type { LogLevel, LogSource } from '../../sql/logs/logSources';
 import type { ColorName } from '../../theme';
 
 const MAX_ROW_TEXT_LENGTH = 160;
-/** A match that starts later than this may be cut off by the row's ellipsis. */
-const MAX_VISIBLE_MATCH_INDEX = 14;
-const EXCERPT_CONTEXT_LENGTH = 8;
+/** Characters before a match that still leave it visible on a narrow phone. A request has one line, a message two. */
+const CONTEXT_LENGTHS = { request: 12, message: 28 };
 const STATEMENT_PREFIX = /^(?:duration: [\d.]+ ms\s+)?(?:statement|(?:execute|parse|bind) [^:]*): /;
 
 export const SOURCE_LABELS: Record<LogSource, string> = {
@@ -46,13 +45,14 @@ export function splitByMatches(text: string, searchText: string): string[] {
   return pattern ? text.split(pattern) : [text];
 }
 
-/** The one-line text of a row: its summary, or the excerpt that shows why the entry matches `searchText`. */
+/** The text of a row: its summary, or the excerpt that shows why the entry matches `searchText`. */
 export function getRowText(entry: LogEntry, searchText: string): string {
   const pattern = createSearchPattern(searchText);
   const isVisibleMatch = pattern?.test(`${entry.severity} ${entry.status} ${entry.method} ${entry.summary}`) ?? true;
   const text = isVisibleMatch || !pattern?.test(entry.message) ? entry.summary : entry.message;
   const matchIndex = pattern ? text.search(pattern) : -1;
-  const excerpt = matchIndex > MAX_VISIBLE_MATCH_INDEX ? `…${text.slice(matchIndex - EXCERPT_CONTEXT_LENGTH)}` : text;
+  const startIndex = matchIndex - CONTEXT_LENGTHS[entry.status ? 'request' : 'message'];
+  const excerpt = startIndex > 0 ? `…${text.slice(startIndex)}` : text;
   return excerpt.replace(/\s+/g, ' ').slice(0, MAX_ROW_TEXT_LENGTH);
 }
 

@@ -20,8 +20,12 @@ export function useFrozenView(
   const [snapshot, setSnapshot] = useState<Snapshot | null>(null);
   const frozenBuffer = isFrozen && snapshot?.source === source ? snapshot.buffer : null;
 
-  if (!isFrozen && snapshot) setSnapshot(null);
-  if (isFrozen && !frozenBuffer && liveBuffer.polledAtMs !== null) setSnapshot({ source, buffer: liveBuffer });
+  function freezeBuffer(buffer: LogBuffer): void {
+    if (buffer.polledAtMs !== null) setSnapshot({ source, buffer });
+  }
 
-  return [frozenBuffer ?? liveBuffer, (buffer) => setSnapshot({ source, buffer })];
+  if (!isFrozen && snapshot) setSnapshot(null);
+  if (isFrozen && !frozenBuffer) freezeBuffer(liveBuffer);
+
+  return [frozenBuffer ?? liveBuffer, freezeBuffer];
 }

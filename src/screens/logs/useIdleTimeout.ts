@@ -12,11 +12,12 @@ export interface IdleTimeout {
   resume: () => void;
 }
 
-/** Becomes idle after IDLE_TIMEOUT_MS without activity while `isEnabled`. */
+/** Becomes idle after IDLE_TIMEOUT_MS without activity while `isEnabled`. Disabling it ends the idle state. */
 export function useIdleTimeout(isEnabled: boolean): IdleTimeout {
   const { clock } = useServices();
   const [isIdle, setIsIdle] = useState(false);
   const lastActivityAtRef = useRef(0);
+  if (isIdle && !isEnabled) setIsIdle(false);
 
   useEffect(() => {
     if (!isEnabled || isIdle) return;

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { isApiError } from '../../api/apiError';
+import { MINUTE_MS } from '../../format/dates';
 import { useProject } from '../../hooks/useProject';
 import { useProjectQuery } from '../../hooks/useProjectQuery';
 import { useServices } from '../../services/ServicesContext';
@@ -11,6 +12,8 @@ import { useLogReader } from './useLogReader';
 
 /** Returning to a stream that was polled more recently than this waits for its next poll. */
 const STALE_TIME_MS = 5000;
+/** Exceeds the first window, so that cleared entries are out of it by the time their buffer is discarded. */
+const UNUSED_BUFFER_LIFETIME_MS = 10 * MINUTE_MS;
 
 export interface LogStream {
   buffer: LogBuffer;
@@ -43,6 +46,7 @@ export function useLogStream(source: LogSource, isActive: boolean): LogStream {
       initialData: EMPTY_BUFFER,
       initialDataUpdatedAt: 0,
       staleTime: STALE_TIME_MS,
+      gcTime: UNUSED_BUFFER_LIFETIME_MS,
       structuralSharing: false,
     },
   );

@@ -70,7 +70,7 @@ export function getCapacityReading(capacities: Capacity[]): MetricReading | null
   if (!latest?.total) return null;
   return {
     figure: formatPercentage(latest.used / latest.total),
-    caption: `${formatBytes(latest.used)} of ${formatBytes(latest.total)}`,
+    caption: `${formatBytes(latest.used)} of ${formatBytes(latest.total).replace(' ', '\u00A0')}`,
     trend: capacities.map(({ used, total }) => used / total),
   };
 }
@@ -88,5 +88,5 @@ export function getConnectionReading(history: History<DatabaseSample>): MetricRe
 export function getCacheHitReading(history: History<DatabaseSample>): MetricReading | null {
   const trend = history.flatMap(({ sample }) => sample.cacheHitRatio ?? []);
   const ratio = trend.at(-1);
-  return ratio === undefined ? null : { figure: formatPercentage(ratio, 1), caption: 'since stats reset', trend };
+  return ratio === undefined ? null : { figure: formatPercentage(ratio, 1), caption: 'of all reads', trend };
 }

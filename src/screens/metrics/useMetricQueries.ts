@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { isApiError } from '../../api/apiError';
 import type { ProjectClient } from '../../api/projectClient';
+import { UserFacingError } from '../../api/userFacingError';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useProject } from '../../hooks/useProject';
 import { useProjectQuery } from '../../hooks/useProjectQuery';
@@ -28,7 +29,9 @@ export function usePolledQuery<Data>(
   const { data = [], dataUpdatedAt, error, errorUpdatedAt, refetch } = query;
   const intervalMs = getIntervalMs(data);
   // Another request would only repeat these errors; Retry and pull-to-refresh still send one.
-  const shouldPoll = isActive && !isApiError(error, 'forbidden', 'unauthorized', 'payment_required');
+  const isRefused =
+    error instanceof UserFacingError || isApiError(error, 'forbidden', 'unauthorized', 'payment_required');
+  const shouldPoll = isActive && !isRefused;
 
   useEffect(() => {
     if (shouldPoll) return clock.schedule(() => void refetch({ cancelRefetch: false }), intervalMs);

@@ -72,7 +72,7 @@ export function UsageCard(props: UsageCardProps): ReactElement {
       )}
       {query.data && knownDayCount < dayCount && (
         <Text variant="label" color="onSurfaceMuted">
-          {summary ? `${knownDayCount} of ${dayCount} days are known.` : 'The platform has no history for these days.'}{' '}
+          {summary ? `Data for ${knownDayCount} of ${dayCount} days.` : 'The platform has no history for these days.'}{' '}
           {props.gapExplanation}
         </Text>
       )}

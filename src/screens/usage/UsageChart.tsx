@@ -6,7 +6,9 @@ import { createStyles, MAX_COMPACT_FONT_SCALE, radius, space } from '../../theme
 import { UsagePlot } from './UsagePlot';
 import { formatDay, type UsagePoint } from './usageSeries';
 
-export const CHART_HEIGHT = 72;
+export const CHART_HEIGHT = 80;
+/** gifted-charts adds a margin below the axis to the height that it is given. */
+const PLOT_HEIGHT = CHART_HEIGHT - space.sm;
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -71,7 +73,7 @@ export function UsageChart({
           {selectedIndex !== -1 && (
             <View style={[styles.selection, { left: selectedIndex * columnWidth, width: columnWidth }]} />
           )}
-          {width > 0 && <UsagePlot points={points} shape={shape} width={width} height={CHART_HEIGHT} />}
+          {width > 0 && <UsagePlot points={points} shape={shape} width={width} height={PLOT_HEIGHT} />}
         </View>
       </View>
       <View aria-hidden style={styles.dates}>

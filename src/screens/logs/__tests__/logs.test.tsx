@@ -119,6 +119,17 @@ describe('polling', () => {
     expect(screen.queryByText('Live stopped')).toBeNull();
   });
 
+  it('continues with the token that replaces a rejected one', async () => {
+    const app = await openLogs();
+    app.standIn.state.validTokens = new Set(['renewed']);
+    app.deliverRequest('/second');
+
+    await typeText('Personal access token', 'renewed');
+    await pressLabel('Replace token');
+
+    expect(await screen.findByText('/second')).toBeOnTheScreen();
+  });
+
   it('stops with an explanation on a 402', async () => {
     const app = await openLogs();
     app.standIn.addFault({ path: LOGS_PATH, effect: { status: 402, body: { message: 'Quota exceeded' } } });

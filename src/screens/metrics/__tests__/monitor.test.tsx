@@ -24,7 +24,7 @@ describe('Usage', () => {
     app.restart(url);
     await pressText('30 days');
 
-    expect(await screen.findByText(/^13 of 30 days are known/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Data for 13 of 30 days/)).toBeOnTheScreen();
   });
 
   it('keeps the other charts when one fails', async () => {
@@ -62,7 +62,7 @@ describe('Usage', () => {
     await pressText('Database');
     await pressText('Monitor');
 
-    expect(await screen.findByText(/of 30 days are known/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Data for \d+ of 30 days/)).toBeOnTheScreen();
   });
 });
 
