@@ -8,7 +8,7 @@ const SIGNED_URL_LIFETIME_MS = 10 * MINUTE_MS;
 
 interface PreviewImage {
   /** Absent until the URL is known. */
-  imageProps?: Pick<ImageProps, 'source' | 'cachePolicy'>;
+  imageProps?: { source: { uri: string }; cachePolicy: ImageProps['cachePolicy'] };
   error: Error | null;
   refetch: () => unknown;
 }

@@ -229,6 +229,21 @@ describe('managing', () => {
     expect(await storage.listKeys()).toEqual(['keep.txt']);
   });
 
+  it('stops a large deletion after the current batch', async () => {
+    const { services, phone, storage } = await openBucket(createNumberedKeys('many/', 1050), { prefix: 'many/' });
+    services.fetch = async (input, init) => {
+      if (init?.method === 'DELETE') await pressLabel('Stop deleting');
+      return phone.fetch(input, init);
+    };
+    await pressLabel('Folder menu');
+    await pressText('Delete this folder');
+
+    await confirmAction('Delete folder');
+
+    await screen.findByText(/^550 files .* not deleted$/);
+    expect(await storage.listKeys()).toHaveLength(550);
+  });
+
   it('says what a failed deletion left, and retries only that', async () => {
     const { standIn, storage } = await openBucket(createNumberedKeys('many/', 1050), { prefix: 'many/' });
     standIn.addFault({

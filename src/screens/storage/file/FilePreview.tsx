@@ -61,15 +61,16 @@ function PreviewPlaceholder({ object, message, children }: PreviewPlaceholderPro
 
 function ImagePreview({ bucket, object }: FilePreviewProps): ReactElement {
   const { imageProps, error, refetch } = usePreviewImage(bucket, object);
-  const [hasFailed, setHasFailed] = useState(false);
+  // A cached signed URL may have expired, and its failure says nothing about the URL that replaces it.
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
 
   function retryPreview(): void {
-    setHasFailed(false);
+    setFailedUrl(null);
     refetch();
   }
 
   if (error) return <ErrorBanner error={error} onRetry={refetch} />;
-  if (hasFailed) {
+  if (failedUrl === imageProps?.source.uri) {
     return (
       <PreviewPlaceholder object={object} message="Couldn't show this image.">
         <Button isCompact variant="secondary" label="Try again" onPress={retryPreview} />
@@ -83,7 +84,7 @@ function ImagePreview({ bucket, object }: FilePreviewProps): ReactElement {
           {...imageProps}
           accessibilityLabel={`Preview of ${getBaseName(object.key)}`}
           contentFit="contain"
-          onError={() => setHasFailed(true)}
+          onError={() => setFailedUrl(imageProps.source.uri)}
           style={StyleSheet.absoluteFill}
         />
       )}
