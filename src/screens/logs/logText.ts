@@ -52,7 +52,9 @@ export function getRowText(entry: LogEntry, searchText: string): string {
   const text = isVisibleMatch || !pattern?.test(entry.message) ? entry.summary : entry.message;
   const matchIndex = pattern ? text.search(pattern) : -1;
   const startIndex = matchIndex - CONTEXT_LENGTHS[entry.status ? 'request' : 'message'];
-  const excerpt = startIndex > 0 ? `…${text.slice(startIndex)}` : text;
+  // The context starts at a word or a path segment, because part of a number would read as another number.
+  const context = text.slice(startIndex, matchIndex).replace(/^[^\s/]*\s*/, '');
+  const excerpt = startIndex > 0 ? `…${context}${text.slice(matchIndex)}` : text;
   return excerpt.replace(/\s+/g, ' ').slice(0, MAX_ROW_TEXT_LENGTH);
 }
 

@@ -57,7 +57,7 @@ describe('row text', () => {
   it('starts near a match that the ellipsis would hide', () => {
     const entry = createLogEntry('long', 0, { path: '/storage/v1/object/public/product-images/scarf.jpg' });
 
-    expect(getRowText(entry, 'scarf')).toBe('…duct-images/scarf.jpg');
+    expect(getRowText(entry, 'scarf')).toBe('…/scarf.jpg');
   });
 
   it('shows the message when only the message matches', () => {

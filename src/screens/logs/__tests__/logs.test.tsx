@@ -236,6 +236,19 @@ describe('sources', () => {
     expect(screen.queryByText(/^\/(late|first)/)).toBeNull();
   });
 
+  it('never shows a late response of the previous project', async () => {
+    const app = await openLogs();
+    getLogStore(app.standIn.state).addRecords(PROJECT_REFS.sandbox, createGetRecords('/other', app.phone.clock.now()));
+    app.standIn.addFault({ path: PROJECT_REFS.storefront + LOGS_PATH, effect: { delayMs: 500 } });
+    app.deliverRequest('/late');
+
+    await pressLabel(/^Project menu/);
+    await pressText('sandbox');
+
+    await screen.findByText('/other');
+    expect(screen.queryByText(/^\/(late|first)/)).toBeNull();
+  });
+
   it('remembers the source that a link selected', async () => {
     const app = await openLogs();
     act(() => router.navigate(routes.logs(PROJECT_REFS.storefront, 'functions')));
