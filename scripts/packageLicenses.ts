@@ -16,9 +16,12 @@ function readManifest(directory: string): { license: string; dependencies: Recor
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
 }
 
-/** Joins the hard-wrapped lines of each paragraph, so that the text wraps at a phone's width. */
+/** Drops horizontal rules and joins hard-wrapped lines, so that the text wraps at a phone's width. */
 function unwrapParagraphs(text: string): string {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{3,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 

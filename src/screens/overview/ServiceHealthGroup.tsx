@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { isApiError } from '../../api/apiError';
 import { SERVICE_NAMES, type ServiceHealth, type ServiceName } from '../../api/projectHealth';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Group } from '../../components/Group';
 import type { IconName } from '../../components/Icon';
+import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
 import { Pill, type PillProps } from '../../components/Pill';
 import { getProjectStatusAppearance } from '../../components/ProjectStatusPill';
@@ -28,7 +27,7 @@ function getHealthAppearance(health: ServiceHealth | undefined): PillProps {
 }
 
 export function ServiceHealthGroup({ query }: { query: UseQueryResult<ServiceHealth[]> }): ReactElement {
-  const { data, error, isPending, refetch } = query;
+  const { data, error, isPending } = query;
   const isOffline = useIsOffline();
   // A "Healthy" from an earlier check would mislead during an outage.
   const currentHealth = error || isOffline ? undefined : data;
@@ -53,7 +52,7 @@ export function ServiceHealthGroup({ query }: { query: UseQueryResult<ServiceHea
 
   return (
     <>
-      {error && !isOffline && !isApiError(error, 'unauthorized') && <ErrorBanner error={error} onRetry={refetch} />}
+      <InlineError query={query} />
       <Group hasIcons title="Services">
         {SERVICE_NAMES.map(renderService)}
       </Group>
