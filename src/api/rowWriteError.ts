@@ -16,6 +16,10 @@ export class RowWriteError extends UserFacingError {
   }
 }
 
+export function isFieldError(error: Error | null): error is RowWriteError {
+  return error instanceof RowWriteError && error.columns.length > 0;
+}
+
 interface Explanation {
   message: string;
   columnNames: string[];
@@ -103,6 +107,6 @@ export function explainRowWriteError(error: Error, table: TableDefinition, assig
 
   const explanation = explainSqlError(sqlError, table, assignments);
   if (!explanation) return error;
-  const columns = table.columns.filter(({ name }) => explanation.columnNames.includes(name));
+  const columns = table.columns.filter(({ name, generation }) => !generation && explanation.columnNames.includes(name));
   return new RowWriteError(explanation.message, columns, error);
 }

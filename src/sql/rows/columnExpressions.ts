@@ -1,6 +1,9 @@
 import { quoteIdentifier, quoteLiteral } from '../quoting';
 import { isPreview, type Cell, type ColumnValues } from './cells';
-import { getColumn, type Column, type TableDefinition } from './tableDefinition';
+import { getColumn, type Column, type TableDefinition, type ValueKind } from './tableDefinition';
+
+/** Kinds whose text is always short. */
+const BOUNDED_KINDS: ValueKind[] = ['boolean', 'enum', 'integer', 'date', 'time', 'timestamp', 'uuid'];
 
 /**
  * The text form of `operand`, which has the type of `column`. A cast to text is the cheaper form, but it strips the
@@ -39,16 +42,16 @@ export function buildUnchangedCondition(column: Column, cell: Cell): string {
 
 /** A JSON array with one Cell for each column. `getMaxLength` gives the character count above which a value is cut. */
 export function buildCellsExpression(columns: Column[], getMaxLength: (column: Column) => number): string {
-  if (columns.length === 0) return `'[]'::json`;
-  const values = columns.map(
-    (column, index) =>
-      `(${index}, ${buildTextExpression(column)}, ${column.isKey ? 'null::int' : getMaxLength(column)})`,
-  );
-  // substr and octet_length read only the start and the header of a large text value.
-  return `(
-  select json_agg(case when length(substr(cell.value, cell.max_length + 1, 1)) = 1
-    then json_build_object('preview', substr(cell.value, 1, cell.max_length), 'byteCount', octet_length(cell.value))
-    else to_json(cell.value) end order by cell.index)
-  from (values ${values.join(', ')}) as cell (index, value, max_length)
-)`;
+  const texts = columns.map((column) => `${buildTextExpression(column)} as text_${column.index}`);
+  const cells = columns.map((column) => {
+    const text = `text_${column.index}`;
+    if (column.isKey || (!column.isArray && BOUNDED_KINDS.includes(column.kind))) return `to_json(${text})`;
+    const maxLength = getMaxLength(column);
+    // substr and octet_length read only the start and the header of a large text value.
+    return `case when length(substr(${text}, ${maxLength + 1}, 1)) = 1
+      then json_build_object('preview', substr(${text}, 1, ${maxLength}), 'byteCount', octet_length(${text}))
+      else to_json(${text}) end`;
+  });
+  // `offset 0` keeps the planner from inlining, which would convert a value to text once for each mention.
+  return `(select to_json(array[${cells.join(', ')}]::json[]) from (select ${texts.join(', ')} offset 0) as texts)`;
 }

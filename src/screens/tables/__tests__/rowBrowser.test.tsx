@@ -82,7 +82,7 @@ describe('the rows of a table', () => {
     await typeText('Value', '2900');
     await pressLabel('Apply');
 
-    expect(await screen.findByText(`public · ${count} matching`)).toBeOnTheScreen();
+    expect(await screen.findByText(`public · ${count} found`)).toBeOnTheScreen();
   });
 
   it('show NULL, the empty string and the text NULL differently', async () => {

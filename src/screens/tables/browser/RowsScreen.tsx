@@ -124,8 +124,7 @@ function RowBrowser({ table, equals }: { table: TableDefinition; equals: ColumnV
     );
   }
 
-  const countLabel =
-    total && `${formatRowCount(total)} ${isFiltered ? 'matching' : total.count === 1 ? 'row' : 'rows'}`;
+  const countLabel = total && `${formatRowCount(total)} ${isFiltered ? 'found' : total.count === 1 ? 'row' : 'rows'}`;
   return (
     <Screen
       isFullWidth

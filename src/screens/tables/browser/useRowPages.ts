@@ -7,6 +7,7 @@ import { useProjectQuery } from '../../../hooks/useProjectQuery';
 import { FIRST_PAGE, type PagePosition, type RowSelection } from '../../../sql/rows/rowPageQuery';
 import type { TableDefinition } from '../../../sql/rows/tableDefinition';
 import { getRowsKey } from '../tableQueries';
+import { reconcileTotal } from './pageLabels';
 
 /** A move that is not possible from the current page is undefined. */
 export interface PageMoves {
@@ -36,7 +37,7 @@ function useTotal(
     (client, signal) => fetchRowCount(client, table, { filters, searchText }, signal),
     { enabled: page !== undefined && !isOnlyPage },
   );
-  return isOnlyPage ? { count: page.rows.length, isEstimate: false } : data;
+  return page ? reconcileTotal(page, data) : data;
 }
 
 /** Pages through `selection`, prefetching the following page. Another `selection` starts at the first page. */

@@ -21,7 +21,12 @@ export function FieldMenu({ column, draft, isNewRow, onChange, onClose }: FieldM
   const isText = kind === 'text' && !isArray;
 
   const actions: (SheetAction | false)[] = [
-    isNullable && { icon: 'ban-outline', title: 'Set to NULL', onPress: () => onChange({ ...draft, mode: 'null' }) },
+    isNullable &&
+      draft.mode !== 'null' && {
+        icon: 'ban-outline',
+        title: 'Set to NULL',
+        onPress: () => onChange({ ...draft, mode: 'null' }),
+      },
     (isNewRow || defaultExpression !== null) && {
       icon: 'sparkles-outline',
       title: 'Set to DEFAULT',

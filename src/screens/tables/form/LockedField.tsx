@@ -15,6 +15,7 @@ import { useProject } from '../../../hooks/useProject';
 import { isPreview, MAX_VALUE_BYTE_COUNT, type Cell, type Row } from '../../../sql/rows/cells';
 import type { Column, TableDefinition } from '../../../sql/rows/tableDefinition';
 import { space } from '../../../theme';
+import { getReadOnlyReason } from '../tableKinds';
 import { ColumnLabel } from './ColumnLabel';
 import { getColumnHelp } from './fieldText';
 
@@ -49,6 +50,8 @@ export function LockedField({
     mutationFn: () => fetchFullValue(client, table, getRow(), column),
     onSuccess: (fullCell) => onLoadFullValue(fullCell),
   });
+  // In a read-only table a banner speaks for all fields.
+  const isTableWritable = getReadOnlyReason(table) === null;
   const byteCount = isPreview(cell) ? cell.byteCount : null;
   const isTooLarge = byteCount !== null && byteCount > MAX_VALUE_BYTE_COUNT;
   const text = isPreview(cell) ? `${cell.preview.slice(0, MAX_INLINE_LENGTH)}…` : cell;
@@ -71,14 +74,16 @@ export function LockedField({
           <Text
             selectable
             variant="monoInput"
-            color="onSurfaceMuted"
+            color={isTableWritable || !text ? 'onSurfaceMuted' : 'onSurface'}
             style={[styles.value, !text && styles.placeholder]}
           >
             {text === '' ? 'empty' : (text ?? placeholder)}
           </Text>
-          <View style={styles.lock}>
-            <Icon name="lock-closed" size="small" color="onSurfaceMuted" />
-          </View>
+          {isTableWritable && (
+            <View style={styles.lock}>
+              <Icon name="lock-closed" size="small" color="onSurfaceMuted" />
+            </View>
+          )}
           {typeof cell === 'string' && <CopyButton label={`Copy ${column.name}`} text={cell} />}
         </FieldBox>
       )}
@@ -98,7 +103,7 @@ export function LockedField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: space.md - 1 },
+  value: { flex: 1, paddingVertical: space.md - 1, paddingRight: space.xs },
   placeholder: { fontStyle: 'italic' },
   lock: { paddingHorizontal: space.lg },
 });

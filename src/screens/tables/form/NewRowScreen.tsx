@@ -9,7 +9,6 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { goBack, Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { FormSkeleton } from '../../../components/Skeleton';
-import { WriteStatus } from '../../../components/WriteStatus';
 import { useProject } from '../../../hooks/useProject';
 import { useProjectQuery } from '../../../hooks/useProjectQuery';
 import { useWrite } from '../../../hooks/useWrite';
@@ -27,7 +26,7 @@ import { createNewRowFields, getAssignments, hasSameInput } from './rowDraft';
 import { RowFields } from './RowFields';
 import { getFields, showWriteError, useRowForm } from './rowForm';
 import { RowPlaceholder } from './RowPlaceholder';
-import { SubmitNotice } from './SubmitNotice';
+import { SubmitStatus } from './SubmitStatus';
 
 /** With `equals`, the form starts as a copy of the row with that key. */
 export function NewRowScreen({ equals, ...tableName }: TableName & { equals?: ColumnValues }): ReactElement {
@@ -73,8 +72,9 @@ function NewRowForm(props: { table: TableDefinition; sourceRow: Row | null }): R
 
   const footer = (
     <>
-      <WriteStatus write={write} failureTitle="Couldn't insert" />
-      <SubmitNotice
+      <SubmitStatus
+        write={write}
+        failureTitle="Couldn't insert"
         table={table}
         form={form}
         buildSql={() => buildInsertSql(table, getAssignments(table, getFields(form)))}

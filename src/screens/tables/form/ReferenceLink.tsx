@@ -59,6 +59,6 @@ export function ReferenceLink({ table, foreignKey, form, isInline }: ReferenceLi
 const styles = StyleSheet.create({
   link: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   inline: { maxWidth: '42%', paddingLeft: space.xs },
-  below: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -space.md, paddingHorizontal: space.md },
+  below: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -space.md, paddingHorizontal: space.xxs },
   label: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ import { createFieldDraft, getChanges, getLoadedRow, isEdited } from './rowDraft
 import { RowFields } from './RowFields';
 import { getFields, loadRow, useRowForm } from './rowForm';
 import { SavedBanner } from './SavedBanner';
-import { SubmitNotice } from './SubmitNotice';
+import { SubmitStatus } from './SubmitStatus';
 import { useRowDelete } from './useRowDelete';
 import { useRowUpdate } from './useRowUpdate';
 
@@ -81,12 +81,12 @@ export function RowEditor({ table, row, isGone, refreshError, onStored }: RowEdi
   const isBusy = update.write.isPending || deletion.isPending;
   const footer = (
     <>
-      {deletion.error ? (
-        <WriteStatus write={deletion} failureTitle="Couldn't delete" />
+      {deletion.error && <WriteStatus write={deletion} failureTitle="Couldn't delete" />}
+      {changeCount > 0 ? (
+        <SubmitStatus table={table} form={form} write={update.write} failureTitle="Couldn't save" buildSql={buildSql} />
       ) : (
         <WriteStatus write={update.write} failureTitle="Couldn't save" />
       )}
-      {changeCount > 0 && <SubmitNotice table={table} form={form} buildSql={buildSql} />}
       {changeCount === 0 && update.saved ? (
         <SavedBanner saved={update.saved} update={update} />
       ) : (

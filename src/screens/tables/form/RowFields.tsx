@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -23,8 +23,8 @@ interface RowFieldsProps {
   isNewRow?: boolean;
 }
 
-/** Each field subscribes to its own value, so typing re-renders that field alone. */
-export function RowFields(props: RowFieldsProps): ReactElement {
+/** Each field subscribes to its own value, so neither typing nor the screen's change count re-renders the others. */
+export const RowFields = memo(function RowFields(props: RowFieldsProps): ReactElement {
   return (
     <>
       {props.table.columns.map((column) => (
@@ -32,7 +32,7 @@ export function RowFields(props: RowFieldsProps): ReactElement {
       ))}
     </>
   );
-}
+});
 
 function RowField({ table, form, column, isNewRow = false }: RowFieldsProps & { column: Column }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'picker' | null>(null);

@@ -22,7 +22,7 @@ export function getColumnHelp(table: TableDefinition, column: Column): string | 
       return type === 'c' ? [`Rule: ${formatCheck(definition)}`] : [];
     });
   const formula = column.generation === 'expression' && `Computed as ${column.defaultExpression}`;
-  return [column.comment, formula, ...rules].filter(Boolean).join(' · ') || undefined;
+  return [column.comment, formula, rules.join(' · ')].filter(Boolean).join('\n') || undefined;
 }
 
 /** What an input without text stands for. */

@@ -1,6 +1,6 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { RowWriteError } from '../../../api/rowWriteError';
+import { isFieldError } from '../../../api/rowWriteError';
 import type { Row } from '../../../sql/rows/cells';
 import { createFieldDraft, type FieldDraft, type RowDraft } from './rowDraft';
 
@@ -26,7 +26,7 @@ export function loadRow(form: RowForm, row: Row, shouldReplace: (draft: FieldDra
 
 /** Puts a constraint violation on the fields that it concerns. */
 export function showWriteError(form: RowForm, error: Error): void {
-  if (!(error instanceof RowWriteError)) return;
+  if (!isFieldError(error)) return;
   error.columns.forEach(({ index }, position) =>
     form.setError(`fields.${index}`, { type: 'server', message: error.message }, { shouldFocus: position === 0 }),
   );

@@ -42,7 +42,10 @@ export function useRowUpdate(table: TableDefinition, form: RowForm, onStored: (r
       onStored(storedRow);
     },
     invalidates: [['rows']],
-    onError: (error) => showWriteError(form, error),
+    onError(error) {
+      showWriteError(form, error);
+      if (error instanceof RowConflictError) void refreshTable();
+    },
   });
   const conflict = write.error instanceof RowConflictError ? write.error : null;
   const inverseChanges = saved && !saved.isUndo ? invertChanges(saved.changes, saved.storedRow) : null;
@@ -60,7 +63,7 @@ export function useRowUpdate(table: TableDefinition, form: RowForm, onStored: (r
     loadRow(form, currentRow, (_draft, index) => acceptedNames.includes(table.columns[index]?.name ?? ''));
     write.clearError();
     setSaved(null);
-    void (changes.length > 0 ? write.run({ changes, isUndo: false }) : refreshTable());
+    if (changes.length > 0) void write.run({ changes, isUndo: false });
   }
 
   return {

@@ -25,7 +25,7 @@ export function NullToggle({ label, isNull, onChange }: NullToggleProps): ReactE
       <View style={[styles.badge, isNull && styles.selected]}>
         <Text
           variant="monoSmallStrong"
-          color={isNull ? 'onPrimary' : 'onSurfaceMuted'}
+          color={isNull ? 'onPrimary' : 'onSurfaceVariant'}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           NULL
@@ -37,6 +37,11 @@ export function NullToggle({ label, isNull, onChange }: NullToggleProps): ReactE
 
 const useStyles = createStyles(({ colors }) => ({
   touchArea: { minHeight: size.touchTarget, justifyContent: 'center' },
-  badge: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.tile },
+  badge: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.outlineVariant,
+  },
   selected: { backgroundColor: colors.primary },
 }));

@@ -22,7 +22,7 @@ function estimateLineCount(text: string): number {
 }
 
 function getKeyboardProps({ kind, isArray }: ValueType, text: string): TextInputProps {
-  if (isArray || kind === 'text' || kind === 'json' || kind === 'other') {
+  if (isArray || kind === 'text' || kind === 'json' || kind === 'uuid' || kind === 'other') {
     // A single-line input would drop stored line breaks, and the ASCII keyboard has no emoji or other scripts.
     return {
       multiline: true,

@@ -1,5 +1,5 @@
 import { FIRST_PAGE } from '../../../sql/rows/rowPageQuery';
-import { formatPageRange } from '../browser/pageLabels';
+import { formatPageRange, reconcileTotal } from '../browser/pageLabels';
 import { replaceDateTimeParts } from '../inputs/dateTimeText';
 import { parseInput } from '../inputs/parseInput';
 import type { ValueType } from '../inputs/valueType';
@@ -89,5 +89,24 @@ describe('formatPageRange', () => {
     };
 
     expect(formatPageRange(page, total)).toBe(expected);
+  });
+});
+
+describe('reconcileTotal', () => {
+  const secondPage = {
+    position: { ...FIRST_PAGE, pageIndex: 1 },
+    rows: Array(50).fill([]),
+    followingPosition: FIRST_PAGE,
+  };
+
+  it('drops an estimate below the rows already passed', () => {
+    expect(reconcileTotal(secondPage, { count: 7, isEstimate: true })).toBeUndefined();
+  });
+
+  it('replaces an estimate on the final page', () => {
+    expect(reconcileTotal({ ...secondPage, followingPosition: null }, { count: 900, isEstimate: true })).toEqual({
+      count: 100,
+      isEstimate: false,
+    });
   });
 });
