@@ -48,10 +48,10 @@ export function createLogsRouter({ state, events, now }: StandInContext): Hono<P
 
     const records = store.listRecords(c.var.project, startMs, endMs, now());
     try {
-      return c.json({ result: selectRows(c.req.query('sql') ?? '', records), error: null });
+      return c.json({ result: selectRows(c.req.query('sql') ?? '', records) });
     } catch (error) {
       if (!(error instanceof SyntaxError)) throw error;
-      return c.json({ result: null, error: error.message });
+      return c.json({ error: error.message });
     }
   });
 
