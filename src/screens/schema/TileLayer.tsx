@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Camera } from './camera';
@@ -37,9 +37,13 @@ export function TileLayer({
     getDetailLevel(rasterScale) === 'blocks'
       ? placeOverviewLabels(diagram, rasterScale, selection?.tableId)
       : NO_LABELS;
+  const pixelRatio = PixelRatio.get();
   const cameraStyle = useAnimatedStyle(() => {
     'worklet';
-    return { transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }] };
+    // Between two pixels, a tile would be resampled: its text would blur and its edges would show.
+    const translateX = Math.round(x.get() * pixelRatio) / pixelRatio;
+    const translateY = Math.round(y.get() * pixelRatio) / pixelRatio;
+    return { transform: [{ translateX }, { translateY }, { scale: scale.get() }] };
   });
 
   return (
