@@ -131,14 +131,18 @@ describe('the schema view', () => {
   });
 
   it('offers another schema when this one is empty', async () => {
-    await renderApp({ url: getProjectUrl('schema', PROJECT_REFS.sandbox) });
+    await renderApp({
+      url: getProjectUrl('schema', PROJECT_REFS.sandbox),
+      arrange: ({ standIn }) =>
+        standIn.executeSql(PROJECT_REFS.sandbox, 'create schema billing; create table billing.invoices (id int)'),
+    });
     await screen.findByText('Nothing to draw yet');
 
     await pressLabel('Schema: public');
-    await pressText('storage');
+    await pressText('billing');
     await layOutCanvas();
 
-    expect(listCardLabels()).toEqual(['buckets', 'objects']);
+    expect(listCardLabels()).toEqual(['invoices']);
   });
 
   it('loads on Retry after a failure', async () => {
