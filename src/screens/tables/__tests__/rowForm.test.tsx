@@ -90,6 +90,18 @@ describe('the row form', () => {
     expect(getWriteRequests(app)).toEqual([]);
   });
 
+  it('withdraws an error once its field is corrected', async () => {
+    await renderApp({ url: orderUrl });
+    await typeText('total', '-5');
+    await pressLabel('Save 1 change');
+    await screen.findByText("Couldn't save. Check total.");
+
+    await typeText('total', '5');
+
+    await screen.findByText('Show SQL');
+    expect(screen.queryByText(/must meet the rule/)).toBeNull();
+  });
+
   it('re-renders only the field that is typed in', async () => {
     await renderApp({ url: orderUrl });
     await screen.findByText('Mara Lindqvist');

@@ -63,6 +63,14 @@ describe('typed values', () => {
     expect(await readStored(table)).toBe(expected);
   });
 
+  it('stores NULL for a cleared number, which has no empty value', async () => {
+    const table = await createValueTable('int4', '5');
+
+    await saveInputs(table, await loadRow(table), [['value', '']]);
+
+    expect(await readStored(table)).toBeNull();
+  });
+
   it('keeps all 20 digits of a jsonb number after Format', async () => {
     const table = await createValueTable('jsonb', `'{"ledger": 12345678901234567891}'`);
     const row = await loadRow(table);

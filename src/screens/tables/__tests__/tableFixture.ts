@@ -5,7 +5,7 @@ import { fetchRow, fetchRowPage } from '../../../api/tableRows';
 import type { ColumnValues, Row } from '../../../sql/rows/cells';
 import { FIRST_PAGE, type PagePosition, type RowSelection } from '../../../sql/rows/rowPageQuery';
 import { getColumn, getPrimaryKey, type TableDefinition } from '../../../sql/rows/tableDefinition';
-import { createFieldDraft, findFieldError, getChanges, type FieldDraft } from '../form/rowDraft';
+import { applyTypedText, createFieldDraft, findFieldError, getChanges } from '../form/rowDraft';
 
 export const ALL_ROWS: RowSelection = { filters: [], searchText: '', sort: null };
 
@@ -29,10 +29,9 @@ export function setUpTableFixture() {
     const fields = row.map(createFieldDraft);
     for (const [columnName, input] of inputs) {
       const column = getColumn(table, columnName);
-      const draft: FieldDraft = {
-        ...fields[column.index],
-        ...(typeof input === 'string' ? { mode: 'text', text: input } : input),
-      };
+      const loadedDraft = fields[column.index];
+      const draft =
+        typeof input === 'string' ? applyTypedText(column, loadedDraft, input, false) : { ...loadedDraft, ...input };
       expect([input, findFieldError(column, draft)]).toEqual([input, undefined]);
       fields[column.index] = draft;
     }

@@ -14,7 +14,7 @@ import { getColumnHelp, getPlaceholder } from './fieldText';
 import { LockedField } from './LockedField';
 import { ReferenceLink } from './ReferenceLink';
 import { ReferencePicker } from './ReferencePicker';
-import { createFieldDraft, findFieldError, getLoadedRow, isEdited, type FieldDraft } from './rowDraft';
+import { applyTypedText, createFieldDraft, findFieldError, getLoadedRow, isEdited, type FieldDraft } from './rowDraft';
 import { getFields, type RowForm } from './rowForm';
 
 interface RowFieldsProps {
@@ -87,7 +87,7 @@ function RowField({ table, form, column, isNewRow = false }: RowFieldsProps & { 
         borderColor={isMarked ? 'warning' : undefined}
         value={draft.mode === 'text' ? draft.text : ''}
         placeholder={getPlaceholder(column, draft)}
-        onChangeText={(text) => onChange({ ...draft, mode: 'text', text })}
+        onChangeText={(text) => onChange(applyTypedText(column, draft, text, isNewRow))}
         onBlur={onBlur}
         trailing={
           <>

@@ -23,6 +23,13 @@ export function createFieldDraft(cell: Cell): FieldDraft {
   return typeof cell === 'string' ? { cell, mode: 'text', text: cell } : { cell, mode: 'null', text: '' };
 }
 
+/** Where the type has no empty value, clearing the input means DEFAULT in a new row and otherwise NULL, if allowed. */
+export function applyTypedText(column: Column, draft: FieldDraft, text: string, isNewRow: boolean): FieldDraft {
+  const isValueless = text === '' && parseInput(column, text).error !== undefined;
+  if (isValueless && isNewRow) return { ...draft, mode: 'default', text };
+  return { ...draft, mode: isValueless && column.isNullable ? 'null' : 'text', text };
+}
+
 export function hasSameInput(first: FieldDraft, second: FieldDraft): boolean {
   return first.mode === second.mode && (first.mode !== 'text' || first.text === second.text);
 }
