@@ -24,8 +24,7 @@ const STALE_TIME_MS = 5 * MINUTE_MS;
 /** The platform reports 7 days. Earlier days come from the totals that this phone has stored. */
 export function useRequestSeries(): UseQueryResult<UsagePoint[]> {
   const { clock, database } = useServices();
-  const { credentialId, ref: projectRef } = useProject();
-  const scope = { credentialId, projectRef };
+  const project = useProject();
 
   return useProjectQuery(
     ['usage', 'requests'],
@@ -35,8 +34,8 @@ export function useRequestSeries(): UseQueryResult<UsagePoint[]> {
       const reportedTotals = await fetchRequestCounts(client, signal);
       // Today is not stored: unless it is read again within 7 days, its partial total would pass for the whole day.
       const finishedTotals = getFinishedDayTotals(reportedTotals, nowMs);
-      await saveDailyRequestTotals(database, scope, finishedTotals, getDayBefore(nowMs, 2 * MAX_DAY_COUNT));
-      const storedTotals = await readDailyRequestTotals(database, scope);
+      await saveDailyRequestTotals(database, project, finishedTotals, getDayBefore(nowMs, 2 * MAX_DAY_COUNT));
+      const storedTotals = await readDailyRequestTotals(database, project);
       return buildSeries({ ...storedTotals, [today]: reportedTotals[today] ?? 0 }, nowMs);
     },
     { enabled: useIsScreenVisible(), staleTime: STALE_TIME_MS },

@@ -30,7 +30,7 @@ describe('request totals', () => {
 });
 
 describe('stored request totals', () => {
-  const scope = { credentialId: 'work', projectRef: 'shop' };
+  const scope = { credentialId: 'work', ref: 'shop' };
 
   async function createDatabase() {
     const database = await createMemoryDatabase();
