@@ -21,7 +21,8 @@ export function getProjectUrl(path: string, projectRef: string = PROJECT_REFS.st
 }
 
 interface RenderOptions {
-  url?: string;
+  /** A function is for an address that holds an id from the stand-in's data. */
+  url?: string | ((context: { standIn: StandIn }) => Promise<string>);
   hasToken?: boolean;
   isPro?: boolean;
   /** Runs after the token is stored and before the app launches. */
@@ -74,7 +75,7 @@ export async function renderApp({ url = '/', hasToken = true, isPro = false, arr
   const app = {
     standIn,
     phone,
-    services: launchApp(phone, url),
+    services: launchApp(phone, typeof url === 'string' ? url : await url({ standIn })),
     /** Runs SQL in the seeded shop, bypassing the app. */
     executeSql: (sql: string, parameters?: string[]) => standIn.executeSql(PROJECT_REFS.storefront, sql, parameters),
     advanceClock: (durationMs: number) => act(() => clock.advance(durationMs)),

@@ -16,7 +16,7 @@ export interface PillProps {
 /** A status label. For a pressable filter, use Chip. */
 export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
   const { colors } = useTheme();
-  const color = tone === 'neutral' ? 'onSurfaceMuted' : tone;
+  const color = tone === 'neutral' ? 'onSurfaceVariant' : tone;
 
   return (
     <View style={[styles.pill, { backgroundColor: getTint(colors[color]) }]}>
