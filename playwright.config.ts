@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
+import { LAUNCH_OPTIONS } from './e2e/support/chromium';
 
 export default defineConfig({
   globalSetup: './e2e/support/exportWebApp.ts',
@@ -18,7 +17,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
     { name: 'flows', testDir: './e2e', testIgnore: '**/screenshots/**' },

@@ -83,11 +83,14 @@ export async function fetchScreenIds(standIn: StandIn): Promise<ScreenIds> {
        'search_products'::regproc::oid::text as ":functionOid",
        (select id from vault.secrets order by name limit 1) as ":secretId"`,
   );
-  return ids;
+  return ids!;
 }
 
 export function getScreenUrl(screen: CatalogScreen, ids: ScreenIds) {
   const prefix = PROJECT_SCREENS.includes(screen) ? `/projects/${PROJECT_REFS.storefront}` : '';
-  const params = Object.entries(screen.params ?? {}).map(([name, value]) => [name, ids[value] ?? value]);
+  const params = Object.entries(screen.params ?? {}).map(([name, value]) => [
+    name,
+    ids[value as keyof ScreenIds] ?? value,
+  ]);
   return `${prefix}/${screen.path}${params.length > 0 ? `?${new URLSearchParams(params)}` : ''}`;
 }

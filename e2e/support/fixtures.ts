@@ -1,13 +1,8 @@
-import { serve } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
 import { test as base, expect, type Page } from '@playwright/test';
-import { Hono } from 'hono';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 
 import { PROJECT_REFS } from '../../dev/server/seed/projectRefs';
 import { startStandIn, type StandIn } from '../../dev/server/standIn';
-import { WEB_EXPORT_DIRECTORY } from './exportWebApp';
+import { serveWebApp } from './serveWebApp';
 
 export { expect, PROJECT_REFS };
 
@@ -27,13 +22,8 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, { webAppUrl: string }>({
   webAppUrl: [
     async ({}, provide) => {
-      const app = new Hono().use(
-        serveStatic({ root: WEB_EXPORT_DIRECTORY }),
-        serveStatic({ root: WEB_EXPORT_DIRECTORY, path: 'index.html' }),
-      );
-      const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 });
-      await once(server, 'listening');
-      await provide(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+      const server = await serveWebApp();
+      await provide(server.url);
       server.close();
     },
     { scope: 'worker' },
