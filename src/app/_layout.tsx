@@ -7,6 +7,8 @@ import { AppShell } from '../screens/shell/AppShell';
 import { RootStack } from '../screens/shell/RootStack';
 import { RejectedTokenPrompt } from '../screens/tokens/ReplaceTokenSheet';
 
+export { AppErrorScreen as ErrorBoundary } from '../screens/shell/RouteErrorScreen';
+
 export const unstable_settings = { anchor: 'index' };
 
 export default function RootLayout(): ReactElement {

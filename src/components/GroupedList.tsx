@@ -60,6 +60,7 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + extraBottomPadding;
+  const entries = flattenSections(sections, getKey);
   const refreshControl = useRefreshControl(onRefresh);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
@@ -82,7 +83,7 @@ export function GroupedList<Item>({
 
   return (
     <FlashList
-      data={flattenSections(sections, getKey)}
+      data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
@@ -94,7 +95,12 @@ export function GroupedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom }}
+      contentContainerStyle={{
+        flexGrow: entries.length === 0 ? 1 : 0,
+        paddingHorizontal: space.lg,
+        paddingTop: space.sm,
+        paddingBottom,
+      }}
     />
   );
 }

@@ -56,8 +56,12 @@ function SheetPanel({ title, subtitle, icon, tone, onClose, footer, isTall, chil
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(space.sm)
-    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      offsetY.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY }) => {
+      'worklet';
       offsetY.set(withTiming(0, { duration: durationMs.stateChange }));
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
     });

@@ -21,9 +21,21 @@ export function RouteErrorScreen({ error }: ErrorBoundaryProps): ReactElement {
   return (
     <FailureScreen
       title="This screen stopped working"
-      message="Your projects were not affected."
+      message="Open it again from your projects."
       error={error}
       action={PROJECTS_ACTION}
+    />
+  );
+}
+
+/** The last boundary. The navigator is gone, so the app starts again. */
+export function AppErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <FailureScreen
+      title="Rowdeck stopped working"
+      message="Your saved data is intact."
+      error={error}
+      action={{ label: 'Start again', onPress: retry }}
     />
   );
 }

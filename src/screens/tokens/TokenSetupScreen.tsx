@@ -39,7 +39,7 @@ export function TokenSetupScreen(): ReactElement {
               <BrandMark />
             </View>
             <Text role="heading" variant="hero" isCentered>
-              {'Your Supabase projects,\nfrom your phone.'}
+              Your Supabase projects, from&nbsp;your phone.
             </Text>
             <Text color="onSurfaceMuted" isCentered>
               Fix data, help users and watch logs. Your token stays encrypted on this phone.

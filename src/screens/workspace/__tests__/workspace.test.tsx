@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getProjectUrl, pressLabel, pressText, PROJECT_REFS, renderApp } from '../../../../test/renderApp';
 
@@ -24,6 +25,26 @@ describe('the workspace', () => {
     await pressText('sandbox');
 
     expect(await screen.findByText('No tables yet')).toBeOnTheScreen();
+  });
+
+  it('opens a link to another project in that project', async () => {
+    await renderApp({ url });
+    await screen.findByText('customers');
+
+    act(() => router.navigate(getProjectUrl('policies', PROJECT_REFS.recipeBox)));
+
+    await screen.findByLabelText('Search policies');
+    expect(screen.getByText('recipe-box')).toBeOnTheScreen();
+  });
+
+  it('leads from a link with a missing parameter back to Projects', async () => {
+    await renderApp({ url: getProjectUrl('table/rows') });
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+    await pressLabel('Go to projects');
+
+    expect(await screen.findByLabelText('Search projects')).toBeOnTheScreen();
   });
 
   it('resumes a paused project', async () => {
