@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { isApiError } from '../../api/apiError';
 import type { Exchange, ExchangeInput } from '../../hooks/useExchange';
-import { Button, type ButtonProps } from '../Button';
+import type { ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { ErrorBanner } from '../ErrorBanner';
 import { WriteStatus } from '../WriteStatus';
@@ -14,26 +14,23 @@ interface ExchangeFooterProps {
   sendButton: Pick<ButtonProps, 'label' | 'variant' | 'onPress'>;
 }
 
-/** The send button, beside Cancel while the request is in flight and beside the last response afterwards. */
+/** Both buttons are always there, so that Cancel never appears under the second tap of a double tap. */
 export function ExchangeFooter({ exchange, isFailedRequestRead, sendButton }: ExchangeFooterProps): ReactElement {
   const { error, result, isInFlight, isPending, isDisabled } = exchange;
   const primary = { ...sendButton, isLoading: isPending, isDisabled };
-
-  function getSecondaryButton(): ButtonProps | null {
-    if (isInFlight) return { label: 'Cancel', onPress: exchange.cancel };
-    return result && { label: 'Last response', onPress: () => exchange.setIsResultOpen(true) };
-  }
+  const secondary = isInFlight
+    ? { label: 'Cancel', onPress: exchange.cancel }
+    : { label: 'Response', isDisabled: !result, onPress: () => exchange.setIsResultOpen(true) };
 
   function renderStatus(): ReactElement | null {
     if (!error || !isFailedRequestRead) return <WriteStatus write={exchange} failureTitle="Couldn't send" />;
     return isApiError(error, 'aborted') ? null : <ErrorBanner error={error} />;
   }
 
-  const secondary = getSecondaryButton();
   return (
     <>
       {renderStatus()}
-      {secondary ? <ButtonRow secondary={secondary} primary={primary} /> : <Button {...primary} />}
+      <ButtonRow secondary={secondary} primary={primary} />
     </>
   );
 }

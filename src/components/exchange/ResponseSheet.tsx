@@ -7,7 +7,7 @@ import { formatBytes } from '../../format/bytes';
 import { formatDuration } from '../../format/dates';
 import { formatHttpStatus } from '../../format/httpStatus';
 import { space } from '../../theme';
-import { Banner, type BannerProps } from '../Banner';
+import { Banner } from '../Banner';
 import { DetailRow } from '../DetailRow';
 import { Group } from '../Group';
 import { JsonViewer } from '../JsonViewer';
@@ -15,6 +15,7 @@ import { Pill, type PillProps } from '../Pill';
 import { SegmentedControl } from '../SegmentedControl';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { ExplanationCard, type Explanation } from './ExplanationCard';
 
 function getStatusAppearance(status: number): Omit<PillProps, 'label'> {
   if (status >= 500) return { tone: 'error', icon: 'close-circle' };
@@ -26,8 +27,8 @@ function getStatusAppearance(status: number): Omit<PillProps, 'label'> {
 interface ResponseSheetProps {
   request: ExchangeRequest;
   response: ExchangeResponse;
-  /** Says what the response means. Its action closes the sheet first. */
-  explanation: BannerProps | null;
+  /** Its action closes the sheet first. */
+  explanation: Explanation | null;
   onClose: () => void;
 }
 
@@ -52,7 +53,7 @@ export function ResponseSheet({ request, response, explanation, onClose }: Respo
             {formatBytes(byteCount)}
           </Text>
         </View>
-        {explanation && <Banner {...explanation} action={action && { ...action, onPress: runAction }} />}
+        {explanation && <ExplanationCard {...explanation} action={action && { ...action, onPress: runAction }} />}
         {isTruncated && (
           <Banner icon="cut-outline" title="Cut at 1 MB" message="The rest of the body was not downloaded." />
         )}

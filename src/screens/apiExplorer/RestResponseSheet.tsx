@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ExchangeRequest, ExchangeResponse } from '../../api/exchange';
 import type { RestEndpoint } from '../../api/restEndpoints';
-import type { BannerProps } from '../../components/Banner';
+import type { Explanation } from '../../components/exchange/ExplanationCard';
 import { ResponseSheet } from '../../components/exchange/ResponseSheet';
 import { useProject } from '../../hooks/useProject';
 import { routes } from '../../navigation/routes';
@@ -20,20 +20,20 @@ export function RestResponseSheet({ endpoint, request, response, onClose }: Rest
   const { ref } = useProject();
   const explanation = explainRestResponse(endpoint, request, response);
 
-  function buildBanner({ destination, ...text }: RestExplanation): BannerProps {
+  function attachAction({ destination, ...text }: RestExplanation): Explanation {
     const table = { schemaName: endpoint.schemaName, tableName: endpoint.name };
     const actions = {
-      policies: { label: 'Policies', onPress: () => router.push(routes.tablePolicies(ref, table)) },
-      roles: { label: 'Roles', onPress: () => router.push(routes.roles(ref)) },
+      policies: { label: 'Open policies', onPress: () => router.push(routes.tablePolicies(ref, table)) },
+      roles: { label: 'Open roles', onPress: () => router.push(routes.roles(ref)) },
     };
-    return { ...text, icon: 'information-circle-outline', action: destination && actions[destination] };
+    return { ...text, action: destination && actions[destination] };
   }
 
   return (
     <ResponseSheet
       request={request}
       response={response}
-      explanation={explanation && buildBanner(explanation)}
+      explanation={explanation && attachAction(explanation)}
       onClose={onClose}
     />
   );

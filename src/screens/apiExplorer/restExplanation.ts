@@ -14,7 +14,7 @@ const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 export interface RestExplanation {
   title: string;
   message: string;
-  detail?: string;
+  sql?: string;
   /** The screen on which the cause can be changed. */
   destination?: 'policies' | 'roles';
 }
@@ -64,10 +64,14 @@ function explainRefusal(endpoint: RestEndpoint, request: ExchangeRequest, errorM
   const readPrivileges = method === 'GET' || readsRows ? (['select'] as const) : [];
   const writePrivileges = method === 'GET' ? [] : [WRITE_PRIVILEGES[method]];
   const tableName = { schemaName: endpoint.schemaName, tableName: endpoint.name };
+  const isUnprotected = isEndpointDenied && keyRole === 'public' && !endpoint.hasRowSecurity;
+  const advice = isUnprotected
+    ? 'It has no row level security, so a grant can open every row to anyone.'
+    : 'Policies apply only after a grant.';
   return {
     title: 'Missing grant',
-    message: `The ${roleName} role lacks a privilege on ${deniedObject ?? 'something this request uses'}. Policies apply only after a grant.`,
-    detail: isEndpointDenied ? buildGrantHint([...readPrivileges, ...writePrivileges], tableName, roleName) : undefined,
+    message: `The ${roleName} role lacks a privilege on ${deniedObject ?? 'something this request uses'}. ${advice}`,
+    sql: isEndpointDenied ? buildGrantHint([...readPrivileges, ...writePrivileges], tableName, roleName) : undefined,
     destination: 'roles',
   };
 }

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { ExchangeResponse } from '../../api/exchange';
-import type { BannerProps } from '../../components/Banner';
 import { ExchangeFooter } from '../../components/exchange/ExchangeFooter';
+import type { Explanation } from '../../components/exchange/ExplanationCard';
 import { JsonBodyField } from '../../components/exchange/JsonBodyField';
 import { KeyRoleField } from '../../components/exchange/KeyRoleField';
 import { RequestPreview } from '../../components/exchange/RequestPreview';
@@ -41,12 +41,12 @@ export function InvokeScreen({ slug }: { slug: string }): ReactElement {
   const guard = useUnsavedChangesGuard(hasTypedInput && !isSent);
   const invoke = handleSubmit((values) => exchange.send({ request: buildInvocationRequest(slug, values) }));
 
-  function getExplanation(response: ExchangeResponse): BannerProps | null {
+  function getExplanation(response: ExchangeResponse): Explanation | null {
     const explanation = explainInvocation(response);
     if (!explanation) return null;
     const { title, message, hasLogs } = explanation;
-    const logsAction = { label: 'Logs', onPress: () => router.push(routes.logs(project.ref, 'functions')) };
-    return { icon: 'information-circle-outline', title, message, action: hasLogs ? logsAction : undefined };
+    const logsAction = { label: 'Open logs', onPress: () => router.push(routes.logs(project.ref, 'functions')) };
+    return { title, message, action: hasLogs ? logsAction : undefined };
   }
 
   return (

@@ -186,11 +186,15 @@ describe('explanations', () => {
     expect(explanation?.title).toBe('Row level security refused this');
   });
 
+  it('warn that a grant to anon opens a table without row level security', async () => {
+    expect((await sendRequest('ungranted')).explanation?.message).toMatch(/every row to anyone/);
+  });
+
   it('suggest the grant that makes a refused request succeed', async () => {
     const values = { method: 'POST', keyRole: 'privileged', body: '{"id": 1}' } as const;
     const { explanation } = await sendRequest('ungranted', values);
 
-    await project.executeSql(explanation!.detail!);
+    await project.executeSql(explanation!.sql!);
 
     expect((await sendRequest('ungranted', values)).status).toBe(201);
   });

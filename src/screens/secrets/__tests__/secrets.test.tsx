@@ -91,6 +91,24 @@ describe('a Vault value', () => {
     expect(screen.queryByText(VALUE)).toBeNull();
   });
 
+  it('is discarded when it arrives after a visit to the background', async () => {
+    let resolveBody: ((text: string) => void) | undefined;
+    const heldResponse = { status: 201, text: () => new Promise((resolve) => (resolveBody = resolve)) } as Response;
+    const { phone } = await openSecret(({ phone }) => {
+      const sendRequest = phone.fetch;
+      phone.fetch = async (input, init) =>
+        String(init?.body).includes('decrypted_') ? heldResponse : sendRequest(input, init);
+    });
+    await pressLabel(REVEAL_LABEL);
+    await waitFor(() => expect(resolveBody).toBeDefined());
+
+    act(() => phone.lifecycle.setStatus('background'));
+    act(() => phone.lifecycle.setStatus('active'));
+    await act(async () => resolveBody?.(JSON.stringify([{ value: VALUE }])));
+
+    expect(screen.queryByText(VALUE)).toBeNull();
+  });
+
   it('stays masked after a visit to another screen', async () => {
     const { pressSystemBack } = await revealSecret();
 
@@ -149,6 +167,6 @@ describe('API keys', () => {
 
     await screen.findByLabelText('Copied');
     expect(app.phone.clipboard.text).toMatch(/^sb_secret_[\w-]+$/);
-    expectdumpCaches(app).not.toMatch(/sb_secret_|sb_publishable_|eyJ/);
+    expect(dumpCaches(app)).not.toMatch(/sb_secret_|sb_publishable_|eyJ/);
   });
 });
