@@ -72,7 +72,7 @@ test('storage uploads', async ({ page, openApp, standIn }) => {
   standIn.addFault({ method: 'POST', path: 'canvas-tote', effect: 'drop_connection' });
   await openApp(CATALOG_PATH, { isPro: true });
   await pickFiles(page, { 'linen-shirt.png': 5_000_000, 'canvas-tote.png': 1000 });
-  await captureWhenVisible(page, 'Connection lost', 'storage-uploads');
+  await captureWhenVisible(page, /^Connection lost/, 'storage-uploads');
 
   await pickFiles(page, { 'größe 表.png': 1000, 'Invoice #12.png': 1000, 'poster.png': 7_000_000 });
   await captureWhenVisible(page, 'This file needs a new name', 'storage-upload-name');
@@ -101,7 +101,7 @@ test('storage deletion', async ({ page, openApp, standIn }) => {
   standIn.addFault({ method: 'DELETE', path: '/object/', effect: 'server_error', count: 1 });
   standIn.addFault({ method: 'DELETE', path: '/object/', effect: 'hang' });
   await confirmAction(page, 'Delete 2 items');
-  await captureWhenVisible(page, /not deleted$/, 'storage-delete-failed');
+  await captureWhenVisible(page, /may still be there$/, 'storage-delete-failed');
   await tapButton(page, 'Retry');
   await captureWhenVisible(page, 'Deleting', 'storage-deleting');
 });

@@ -54,7 +54,22 @@ export function isApiError(error: unknown, ...kinds: ApiErrorKind[]): error is A
   return error instanceof ApiError && (kinds.length === 0 || kinds.includes(error.kind));
 }
 
+/** A write was accepted, and `cause` is the failure of the read that checks whether it took effect. */
+export class UnverifiedWriteError extends Error {
+  constructor(override readonly cause: Error) {
+    super(`Verification failed: ${cause.message}`);
+    this.name = 'UnverifiedWriteError';
+  }
+}
+
+/** SQLSTATE class 08, except a protocol violation, is a connection that broke, possibly during the commit. */
+function isBrokenDatabaseConnection(error: unknown): boolean {
+  const sqlState = isApiError(error, 'sql') ? (error.details.code ?? '') : '';
+  return sqlState.startsWith('08') && sqlState !== '08P01';
+}
+
 /** True when the request may have been applied although it failed. */
 export function hasUnknownOutcome(error: unknown): boolean {
+  if (error instanceof UnverifiedWriteError || isBrokenDatabaseConnection(error)) return true;
   return isApiError(error, 'server', 'timeout', 'network', 'aborted', 'invalid_response');
 }

@@ -53,6 +53,8 @@ export async function updateRow(
     },
   );
   if (!currentRow) throw new UserFacingError(ROW_GONE_MESSAGE);
+  // An earlier attempt whose response was lost has already stored these values.
+  if (changes.every(({ column, value }) => currentRow[column.index] === value)) return currentRow;
   const conflict = new RowConflictError(currentRow, changes);
   throw conflict.conflictingChanges.length > 0 ? conflict : new UserFacingError(SUPPRESSED_MESSAGE);
 }
@@ -76,5 +78,8 @@ export async function deleteRow(client: ProjectClient, table: TableDefinition, k
     throw explainRowWriteError(error, table, []);
   });
   if (deletedRows.length > 0) return;
-  throw new UserFacingError((await fetchRow(client, table, key)) ? SUPPRESSED_MESSAGE : ROW_GONE_MESSAGE);
+  const currentRow = await fetchRow(client, table, key).catch((error: unknown) => {
+    throw new UserFacingError('The database deleted no row. It may be gone already.', error);
+  });
+  throw new UserFacingError(currentRow ? SUPPRESSED_MESSAGE : ROW_GONE_MESSAGE);
 }

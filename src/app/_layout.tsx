@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
+import { DetachedFailureSheet } from '../components/DetachedFailureSheet';
 import { SheetHost } from '../components/SheetHost';
 import { LockGate } from '../screens/lock/LockGate';
 import { AppShell } from '../screens/shell/AppShell';
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactElement {
         <SheetHost>
           <RootStack />
           <ConfirmationSheet />
+          <DetachedFailureSheet />
           <RejectedTokenPrompt />
         </SheetHost>
       </LockGate>

@@ -1,4 +1,4 @@
-import { ApiError, type ApiErrorKind } from '../api/apiError';
+import { ApiError, UnverifiedWriteError, type ApiErrorKind } from '../api/apiError';
 import { UserFacingError } from '../api/userFacingError';
 import type { IconName } from './Icon';
 
@@ -57,6 +57,7 @@ function getErrorDetail(error: unknown): string | undefined {
 }
 
 export function describeError(error: Error): ErrorDescription {
+  if (error instanceof UnverifiedWriteError) return describeError(error.cause);
   if (error instanceof ApiError) return { ...DESCRIPTIONS[error.kind], detail: getErrorDetail(error) };
   if (error instanceof UserFacingError)
     return { icon: 'alert-circle-outline', title: error.message, detail: getErrorDetail(error.cause) };

@@ -1,5 +1,5 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { use, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 
 import { hasUnknownOutcome } from '../api/apiError';
 import { UserFacingError } from '../api/userFacingError';
@@ -9,6 +9,7 @@ import { requestConfirmation, type Confirmation } from '../state/confirmation';
 import { getIsOffline, useIsOffline } from '../state/connection';
 import { getIsPro } from '../state/entitlement';
 import { getPreferences } from '../state/preferences';
+import { reportDetachedFailure } from '../state/detachedFailure';
 import { ProjectContext } from './useProject';
 
 interface WriteOptions<Input, Result> {
@@ -66,8 +67,16 @@ export function useWrite<Input = void, Result = unknown>(options: WriteOptions<I
   const project = use(ProjectContext);
   const isOffline = useIsOffline();
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(true);
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const conditions = { projectRef: isAllowedWhenReadOnly ? undefined : project?.ref, requiresPro };
   const isBlockedByReadOnly = !isAllowedWhenReadOnly && project?.isReadOnly === true;
@@ -98,6 +107,8 @@ export function useWrite<Input = void, Result = unknown>(options: WriteOptions<I
     await confirmAndExecute(input).catch((writeError: Error) => {
       services.haptics.play('failure');
       setError(writeError);
+      // The callers that read-only mode allows either only read, or record their outcome in History.
+      if (!isMountedRef.current && !isAllowedWhenReadOnly) reportDetachedFailure(services, writeError, project?.name);
       onError?.(writeError, input);
       if (hasUnknownOutcome(writeError)) invalidateQueries();
     });

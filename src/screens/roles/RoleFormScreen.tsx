@@ -14,6 +14,7 @@ import { SqlPreview } from '../../components/SqlPreview';
 import { SwitchRow } from '../../components/SwitchRow';
 import { WriteStatus } from '../../components/WriteStatus';
 import { useProject } from '../../hooks/useProject';
+import { useRoles } from '../../hooks/useRoles';
 import { useWrite } from '../../hooks/useWrite';
 import { routes } from '../../navigation/routes';
 import { useUnsavedChangesGuard } from '../../navigation/useUnsavedChangesGuard';
@@ -32,32 +33,33 @@ const PASSWORD_MASK = '********';
 export function RoleFormScreen({ roleName }: { roleName?: string }): ReactElement {
   return (
     <Screen title={roleName === undefined ? 'New role' : 'Edit role'} subtitle={useProject().name}>
-      {roleName === undefined ? (
-        <RoleEditor role={null} />
-      ) : (
-        <RoleView roleName={roleName}>
-          {(role) =>
-            isManagedRole(role) ? (
-              <EmptyState
-                icon="shield-checkmark-outline"
-                title="Managed by the platform"
-                message="This role cannot be edited or dropped."
-              />
-            ) : (
-              <RoleEditor role={role} />
-            )
-          }
-        </RoleView>
-      )}
+      {roleName === undefined ? <RoleEditor original={null} /> : <ExistingRoleEditor roleName={roleName} />}
     </Screen>
   );
 }
 
-function RoleEditor({ role }: { role: Role | null }): ReactElement {
+/** Keeps the role as first loaded, so that a refetch neither discards typed input nor counts as an edit. */
+function ExistingRoleEditor({ roleName }: { roleName: string }): ReactElement {
+  const role = useRoles().data?.find(({ name }) => name === roleName);
+  const [original, setOriginal] = useState(role);
+  if (!original && role) setOriginal(role);
+
+  if (!original) return <RoleView roleName={roleName}>{() => null}</RoleView>;
+  if (isManagedRole(original)) {
+    return (
+      <EmptyState
+        icon="shield-checkmark-outline"
+        title="Managed by the platform"
+        message="This role cannot be edited or dropped."
+      />
+    );
+  }
+  return <RoleEditor original={original} />;
+}
+
+function RoleEditor({ original }: { original: Role | null }): ReactElement {
   const { hashing } = useServices();
   const { client, ref } = useProject();
-  // Changes are relative to the role as first loaded, so that a refetch does not count as an edit.
-  const [original] = useState(role);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(roleFormSchema),
     defaultValues: getRoleFormValues(original ?? DEFAULT_ROLE_SETTINGS),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isApiError } from '../../api/apiError';
+import { isApiError, UnverifiedWriteError } from '../../api/apiError';
 import type { ProjectClient } from '../../api/projectClient';
 import { UserFacingError } from '../../api/userFacingError';
 import { formatQuantity } from '../../format/counts';
@@ -28,11 +28,15 @@ export function fetchGrantObjects(
   return client.executeSql(buildGrantObjectQuery(roleName, schemaName), grantObjectSchema, { signal });
 }
 
+function throwUnverifiedWrite(error: Error): never {
+  throw new UnverifiedWriteError(error);
+}
+
 export async function applyGrantChange(client: ProjectClient, change: GrantChange): Promise<void> {
   await client.executeSql(buildGrantChange(change), z.unknown());
   const [firstObject, ...otherObjects] = findUnchangedObjects(
     change,
-    await fetchGrantObjects(client, change.roleName, change.schemaName),
+    await fetchGrantObjects(client, change.roleName, change.schemaName).catch(throwUnverifiedWrite),
   );
   if (!firstObject) return;
 
@@ -50,7 +54,7 @@ export async function setMembership(
 ): Promise<void> {
   await client.executeSql(buildSetMembership(roleName, groupName, isMember), z.unknown());
   // From PostgreSQL 16, revoking a membership that another role granted only warns.
-  const roles = await client.executeSql(buildRoleListQuery(), roleSchema);
+  const roles = await client.executeSql(buildRoleListQuery(), roleSchema).catch(throwUnverifiedWrite);
   if (roles.find(({ name }) => name === roleName)?.memberOf.includes(groupName) !== isMember) {
     throw new UserFacingError('Another role granted this membership, and only that role can change it.');
   }

@@ -30,10 +30,9 @@ function findPunctuationHint(sql: string): string | undefined {
 
 export function classifyFailure({ batch, error, stopReason }: FailedRun, sql: string): RunFailure {
   const sqlError = isApiError(error, 'sql') ? error.details.sqlError : undefined;
-  if (!sqlError) return { type: hasUnknownOutcome(error) || !isApiError(error) ? 'unconfirmed' : 'refused' };
+  if (hasUnknownOutcome(error) || !isApiError(error)) return { type: 'unconfirmed' };
+  if (!sqlError) return { type: 'refused' };
   if (sqlError.sqlState === QUERY_CANCELED && stopReason !== null) return { type: 'stopped', reason: stopReason };
-  // Class 08 is a connection that broke, possibly during the commit.
-  if (sqlError.sqlState.startsWith('08') && sqlError.sqlState !== '08P01') return { type: 'unconfirmed' };
 
   const position = sqlError.position && findSourcePosition(batch, sqlError.position);
   const isIncomplete = sqlError.sqlState === SYNTAX_ERROR && position?.isInInsertion;

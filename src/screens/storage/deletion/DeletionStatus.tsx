@@ -61,13 +61,13 @@ function InterruptedDeletion({ deletion, error }: { deletion: Deletion; error: E
   const remainingObjects = progress?.phase === 'deleting' ? progress.remainingObjects : null;
   const isStopped = isApiError(error, 'aborted');
   // The batch that got no answer may have been deleted.
-  const quantifier = hasUnknownOutcome(error) && !isStopped ? 'Up to ' : '';
+  const outcome = hasUnknownOutcome(error) && !isStopped ? 'may still be there' : 'not deleted';
   const { title, detail } = describeError(error);
 
   return (
     <TaskRow icon="trash-outline" actions={<IconButton isPlain icon="close" label="Dismiss" onPress={dismiss} />}>
       <Text role="alert" variant="labelStrong">
-        {remainingObjects ? `${quantifier}${describeObjects(remainingObjects)} not deleted` : 'Nothing was deleted'}
+        {remainingObjects ? `${describeObjects(remainingObjects)} ${outcome}` : 'Nothing was deleted'}
       </Text>
       <Text variant="label" color={isStopped ? 'onSurfaceMuted' : 'error'}>
         {isStopped ? 'You stopped the deletion' : title}

@@ -26,14 +26,36 @@ import { FilePreview } from './FilePreview';
 import { LinkSheet } from './LinkSheet';
 import { MoveSheet } from './MoveSheet';
 import { RenameSheet } from './RenameSheet';
+import { useFileParamsSetter } from './useRelocation';
 
-export function FileScreen({ bucket, objectKey }: { bucket: Bucket; objectKey: string }): ReactElement {
+interface FileScreenProps {
+  bucket: Bucket;
+  objectKey: string;
+  /** The destination of a move whose outcome is unknown. */
+  unconfirmedKey?: string;
+}
+
+export function FileScreen({ bucket, objectKey, unconfirmedKey }: FileScreenProps): ReactElement {
+  const setParams = useFileParamsSetter();
   const address = { bucketId: bucket.id, key: objectKey };
   const objectQuery = useProjectQuery([...OBJECTS_QUERY_KEY, 'object', address], (client, signal) =>
     fetchObject(client, address, signal),
   );
 
   function renderObject(object: StorageObject | null): ReactElement {
+    if (!object && unconfirmedKey !== undefined) {
+      return (
+        <EmptyState
+          icon="folder-open-outline"
+          title="No longer here"
+          message={`Your change probably went through, so it should now be at ${unconfirmedKey}.`}
+          action={{
+            label: 'Open it there',
+            onPress: () => setParams({ objectKey: unconfirmedKey, unconfirmedKey: undefined }),
+          }}
+        />
+      );
+    }
     if (!object) {
       return (
         <EmptyState

@@ -1,4 +1,4 @@
-import { isApiError } from '../../../api/apiError';
+import { hasUnknownOutcome, isApiError } from '../../../api/apiError';
 import type { ProjectClient } from '../../../api/projectClient';
 import type { Bucket } from '../../../api/storage';
 import { describeError } from '../../../components/errorDescription';
@@ -31,7 +31,8 @@ const watchSession = memoizeByServices((services) =>
 );
 
 function describeFailure(error: Error): string {
-  if (isApiError(error, 'network', 'timeout')) return 'Connection lost';
+  if (isApiError(error, 'network', 'timeout')) return 'Connection lost. It may have arrived.';
+  if (hasUnknownOutcome(error)) return `${describeError(error).title}. It may have arrived.`;
   // A refusal's own message names the limit or rule, which the generic title does not.
   return isApiError(error, 'rejected', 'not_found') ? error.message : describeError(error).title;
 }
