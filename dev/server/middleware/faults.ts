@@ -40,7 +40,7 @@ const HANG_DURATION_MS = 60_000;
 const RETRY_AFTER_SECONDS = '30';
 const CAPTIVE_PORTAL_PAGE = '<!doctype html><title>Guest Wi-Fi</title><h1>Sign in to continue</h1>';
 
-function matchesRequest(fault: Fault, request: RecordedRequest): boolean {
+export function matchesRequest(fault: Omit<Fault, 'effect'>, request: RecordedRequest): boolean {
   const { path, method = request.method, bodyIncludes = '', count } = fault;
   const matchesPath = typeof path === 'string' ? request.path.includes(path) : request.path.search(path) !== -1;
   return count !== 0 && matchesPath && method.toUpperCase() === request.method && request.body.includes(bodyIncludes);
