@@ -21,7 +21,7 @@ export function createApp(context: StandInContext, { isLan, faults, requests }: 
 
   if (!isLan) app.use(requireLoopback);
   app.use(allowBrowserPreview);
-  if (!isLan) app.route('/control', createControlRouter(faults, requests));
+  if (!isLan) app.route('/control', createControlRouter(context, faults, requests));
   app.use(recordRequests(requests, context.mode === 'dev' ? DEV_REQUEST_LOG_SIZE : Infinity));
   app.use(injectFaults(context, faults));
   const recordingDirectory = process.env.CONTRACT_RECORDING_DIRECTORY;

@@ -38,8 +38,8 @@ test('log states', async ({ page, openApp, standIn }) => {
 
   addRequests('/rest/v1/orders', 503, 2);
   await expect(page.getByLabel('Error: 2')).toBeVisible();
+  addRequests('/rest/v1/products', 200, 1100);
   addRequests('/rest/v1/carts', 503, 2);
-  addRequests('/rest/v1/products', 200, 600);
   await page.getByLabel('Error: 2').tap();
   await expect(page.getByText(/^Some entries are missing/)).toBeVisible();
   standIn.addFault({ path: '/logs', effect: { status: 402, body: { message: 'Quota exceeded' } } });

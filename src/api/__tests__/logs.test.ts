@@ -6,7 +6,7 @@ import { getStandInAddresses } from '../../../dev/standInAddresses';
 import { createGetRecords } from '../../../test/logFixtures';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../format/dates';
 import { systemClock } from '../../services/clock';
-import { MAX_FIELD_LENGTH } from '../../sql/logs/logQueries';
+import { LOG_PAGE_SIZE, MAX_FIELD_LENGTH } from '../../sql/logs/logQueries';
 import type { LogFilter, LogSource } from '../../sql/logs/logSources';
 import { createLogReader, type LogReader } from '../logs';
 import { createManagementClient } from '../managementClient';
@@ -198,9 +198,17 @@ describe('entries', () => {
   });
 });
 
+it("reads a full page of a burst that the stand-in's control endpoint added", async () => {
+  const body = JSON.stringify({ projectName: 'sandbox', count: LOG_PAGE_SIZE + 1, ageMs: 30_000 });
+
+  await fetch(`${standIn.url}/control/logs`, { method: 'POST', body });
+
+  expect(await fetchEntries()).toHaveLength(LOG_PAGE_SIZE);
+});
+
 describe('filters on the server', () => {
   it('finds an error that is older than a full page', async () => {
-    const laterRecords = Array.from({ length: 600 }, (_, index) =>
+    const laterRecords = Array.from({ length: LOG_PAGE_SIZE }, (_, index) =>
       createGetRecords('/rest/v1/products', nowMs - index),
     );
     addRecords(...createGetRecords('/rest/v1/orders', nowMs - 59 * MINUTE_MS, 503), ...laterRecords.flat());

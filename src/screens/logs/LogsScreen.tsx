@@ -63,6 +63,12 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
     if (stream.isHalted) void stream.poll();
   }
 
+  function clearEntries(): void {
+    setShownBuffer(stream.clear());
+    // An emptied list returns to its top without a reliable scroll event, which would leave the view frozen.
+    setIsScrolledAway(false);
+  }
+
   function selectRange(durationMs: number): void {
     resumeLive();
     setRange(LOOK_BACK_RANGES.find((candidate) => candidate.durationMs === durationMs));
@@ -106,9 +112,7 @@ export function LogsScreen({ linkedSource }: { linkedSource?: LogSource }): Reac
         actions={
           <>
             <IconButton icon="time-outline" label="Look back" onPress={() => setIsRangeSheetOpen(true)} />
-            {!range && (
-              <IconButton icon="trash-outline" label="Clear logs" onPress={() => setShownBuffer(stream.clear())} />
-            )}
+            {!range && <IconButton icon="trash-outline" label="Clear logs" onPress={clearEntries} />}
           </>
         }
       >

@@ -1,7 +1,9 @@
 import type { LogEntry, LogPage } from '../../api/logs';
 import { DAY_MS, MINUTE_MS } from '../../format/dates';
+import { LOG_PAGE_SIZE } from '../../sql/logs/logQueries';
 
-export const BUFFER_CAPACITY = 1000;
+/** A buffer larger than a page would silently lack the late entries that arrive behind a full page of newer ones. */
+export const BUFFER_CAPACITY = LOG_PAGE_SIZE;
 /** Entries are ingested late, so each poll reads this much of the previous window again. */
 export const OVERLAP_MS = 2 * MINUTE_MS;
 const FIRST_WINDOW_MS = 5 * MINUTE_MS;

@@ -1,6 +1,7 @@
 import { SOURCE_DEFINITIONS, type LogFilter, type LogSource } from './logSources';
 
-export const LOG_PAGE_SIZE = 500;
+/** The platform's maximum. It bills the bytes scanned, which depend on the window and not on this limit. */
+export const LOG_PAGE_SIZE = 1000;
 /** Characters that a page holds of each text field. A Postgres message can have 100,000. */
 export const MAX_FIELD_LENGTH = 1000;
 

@@ -57,6 +57,13 @@ async function selectSource(label: string) {
   fireEvent.press((await screen.findAllByText(label)).at(-1)!);
 }
 
+function scrollAway() {
+  const size = { width: 390, height: 844 };
+  fireEvent.scroll(screen.getByTestId('log-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: 30 }, contentSize: size, layoutMeasurement: size },
+  });
+}
+
 describe('polling', () => {
   it('adds a new entry and renders only its row', async () => {
     const app = await openLogs(undefined, 'monitor');
@@ -174,10 +181,7 @@ describe('the view', () => {
 
   it('holds new entries back while scrolled away, until the pill is pressed', async () => {
     const app = await openLogs();
-    const size = { width: 390, height: 844 };
-    fireEvent.scroll(screen.getByTestId('log-list'), {
-      nativeEvent: { contentOffset: { x: 0, y: 30 }, contentSize: size, layoutMeasurement: size },
-    });
+    scrollAway();
 
     app.deliverRequest('/second');
 
@@ -198,6 +202,16 @@ describe('the view', () => {
     expect(screen.queryByText('/first')).toBeNull();
   });
 
+  it('follows the stream again after Clear while scrolled away', async () => {
+    const app = await openLogs();
+    scrollAway();
+    await pressLabel('Clear logs');
+
+    app.deliverRequest('/second');
+
+    expect(await screen.findByText('/second')).toBeOnTheScreen();
+  });
+
   it('filters by level', async () => {
     await openLogs((nowMs) => createGetRecords('/failed', nowMs, 500));
 
@@ -208,7 +222,7 @@ describe('the view', () => {
   });
 
   it('mounts under 60 rows of a full page', async () => {
-    await openLogs((nowMs) => Array.from({ length: 499 }, () => createGetRecords('/bulk', nowMs)).flat());
+    await openLogs((nowMs) => Array.from({ length: 999 }, () => createGetRecords('/bulk', nowMs)).flat());
 
     expect(screen.getAllByText('/bulk').length).toBeLessThan(60);
   });
