@@ -13,6 +13,8 @@ export const browserFilePicker: FilePicker = {
     }));
   },
   deleteCopy: (file) => URL.revokeObjectURL(file.uri),
+  // Object URLs end with the page.
+  deleteAllCopies: () => undefined,
 };
 
 export const browserUploader: Uploader = {

@@ -11,6 +11,8 @@ export const MAX_LIST_PAGE_SIZE = 1000;
 const MUTATION_TIMEOUT_MS = 60_000;
 const CACHE_LIFETIME_SECONDS = '3600';
 const TOKEN_PARAMETER = '?token=';
+/** Storage's refusal of list v2 in a project that lacks its migration. The response has no error code. */
+const LIST_UNAVAILABLE_MESSAGE = 'This feature is not available for your tenant';
 // The phone's HTTP stack would otherwise keep the response on disk.
 const NO_STORE_HEADERS = { 'Cache-Control': 'no-store' };
 
@@ -123,14 +125,24 @@ export interface ListPage {
   nextCursor?: string;
 }
 
+function rethrowListError(error: unknown): never {
+  if (!isApiError(error, 'rejected') || error.message !== LIST_UNAVAILABLE_MESSAGE) throw error;
+  throw new UserFacingError(
+    "This project's Storage version is too old to list files here. Use the Supabase dashboard until it is upgraded.",
+    error,
+  );
+}
+
 /** Uses list v2, because v1 merges `img/` with `IMG/` and returns names from which the key cannot be recovered. */
 export async function fetchListPage(client: ProjectClient, options: ListOptions): Promise<ListPage> {
   const { bucketId, prefix, limit, cursor, isRecursive, sortBy = { column: 'name', order: 'asc' }, signal } = options;
   const body = { prefix, limit, cursor, sortBy, with_delimiter: !isRecursive };
-  const { folders, objects, hasNext, nextCursor } = await client.host.request(
-    { service: 'storage', method: 'POST', path: `/object/list-v2/${encodePath(bucketId)}`, body, signal },
-    listResponseSchema,
-  );
+  const { folders, objects, hasNext, nextCursor } = await client.host
+    .request(
+      { service: 'storage', method: 'POST', path: `/object/list-v2/${encodePath(bucketId)}`, body, signal },
+      listResponseSchema,
+    )
+    .catch(rethrowListError);
   return {
     // Deletion acts on these keys, so the prefix match does not depend on the server's collation.
     entries: [...folders, ...objects].filter(({ key }) => key.startsWith(prefix)),

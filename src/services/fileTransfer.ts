@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 export interface PickedFile {
   uri: string;
@@ -12,7 +12,12 @@ export interface FilePicker {
   /** Returns temporary copies of the chosen files, or none when the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
   deleteCopy(file: PickedFile): void;
+  /** Deletes every copy, including those that a killed process left. No upload may be running. */
+  deleteAllCopies(): void;
 }
+
+/** Where expo-document-picker puts its copies, and where expo-file-system assembles a multipart body on iOS. */
+const COPY_DIRECTORY_NAMES = ['DocumentPicker', 'uploads'];
 
 export const expoFilePicker: FilePicker = {
   async pickFiles() {
@@ -28,6 +33,16 @@ export const expoFilePicker: FilePicker = {
     const copy = new File(uri);
     // The system may already have purged the cache directory.
     if (copy.exists) copy.delete();
+  },
+  deleteAllCopies() {
+    for (const name of COPY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      try {
+        if (directory.exists) directory.delete();
+      } catch {
+        // A failed cleanup must not stop the launch. The next launch repeats it.
+      }
+    }
   },
 };
 

@@ -13,6 +13,9 @@ export async function initializeApp(services: AppServices): Promise<void> {
   // The iOS keychain survives an uninstall and the database does not, so a new database means a new installation.
   if ((await getDatabaseVersion(services.database)) === 0) await getSecureRecords(services).deleteByPrefix('');
 
+  // The upload queue does not survive the process, so every picked file's copy is an orphan by now.
+  services.filePicker.deleteAllCopies();
+
   await migrateDatabase(services.database);
   await loadPreferences(services);
   await Promise.all([

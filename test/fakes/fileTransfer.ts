@@ -25,6 +25,7 @@ export function createFakeFileTransfer(sendRequest: typeof fetch) {
   const filePicker: FilePicker = {
     pickFiles: async () => selectedFiles.splice(0),
     deleteCopy: ({ uri }) => void contentsByUri.delete(uri),
+    deleteAllCopies: () => contentsByUri.clear(),
   };
 
   function sendForm({ url, file, fields, headers, signal }: UploadRequest) {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths, UploadTask, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadTask, UploadType } from 'expo-file-system';
 
 import { expoFilePicker, expoUploader, type UploadRequest } from '../fileTransfer';
 
@@ -84,6 +84,17 @@ describe('expoFilePicker', () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await expoFilePicker.pickFiles()).toEqual([]);
+  });
+
+  it.each(['DocumentPicker', 'uploads'])('deletes the copies left in the cache directory %s', (directoryName) => {
+    const directory = new Directory(Paths.cache, directoryName);
+    directory.create();
+    const copy = new File(directory, 'orphan.png');
+    copy.write('12345');
+
+    expoFilePicker.deleteAllCopies();
+
+    expect(copy.exists).toBe(false);
   });
 
   it('deletes a copy, and tolerates one that is already gone', () => {

@@ -59,6 +59,13 @@ describe('listing', () => {
     expect(await listDirectory('d/')).toEqual(['d/z/', 'd/a.txt']);
   });
 
+  it('explains that a project without list v2 cannot be listed', async () => {
+    const body = { message: 'This feature is not available for your tenant' };
+    project.standIn.addFault({ path: '/list-v2/', effect: { status: 400, body } });
+
+    await expect(listDirectory('')).rejects.toThrow('Storage version is too old');
+  });
+
   it('keeps directories apart that differ only in letter case', async () => {
     await storage.insertObjects(['img/a.txt', 'IMG/b.txt']);
 
@@ -197,6 +204,12 @@ describe('reading', () => {
 
   it('previews a Windows file without its byte order mark and carriage returns', async () => {
     expect(await previewContent('\uFEFFa;b\r\nö;表\r\n')).toEqual({ text: 'a;b\nö;表\n', notice: null });
+  });
+
+  it('bounds the preview when a proxy ignores the range', async () => {
+    project.standIn.addFault({ path: '/object/authenticated/', effect: { status: 200, body: 'x'.repeat(100_000) } });
+
+    expect((await previewContent('x'.repeat(100_000))).text).toHaveLength(32 * 1024);
   });
 
   it('cuts a long file between characters and says so', async () => {

@@ -105,6 +105,14 @@ describe('the queue', () => {
     expect(heldUploads[0].request.signal.aborted).toBe(true);
   });
 
+  it('deletes at launch the temporary copies that a killed process left', async () => {
+    await pickFiles(['unanswered#.txt', 'new']);
+
+    await initializeApp({ ...phone });
+
+    expect(phone.filePicker.contentsByUri.size).toBe(0);
+  });
+
   it('deletes the temporary copies of stored, rejected and cancelled files', async () => {
     bucket.maxByteCount = 3;
     await pickFiles(['stored.txt', 'new'], ['rejected.txt', 'too large'], ['cancelled#.txt', 'new']);

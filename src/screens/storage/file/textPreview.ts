@@ -25,8 +25,8 @@ export async function fetchTextPreview(
   if (decodedText.includes('\0')) return { text: null, notice: "No preview: this file isn't UTF-8 text." };
 
   const isTruncated = byteCount > MAX_PREVIEW_BYTE_COUNT;
-  // The range can end inside a multi-byte character.
-  const text = isTruncated ? decodedText.replace(/\uFFFD+$/, '') : decodedText;
+  // A proxy may ignore the range, and the range can end inside a multi-byte character.
+  const text = isTruncated ? decodedText.slice(0, MAX_PREVIEW_BYTE_COUNT).replace(/\uFFFD+$/, '') : decodedText;
   const notices = [
     isTruncated && `Showing the first ${formatBytes(MAX_PREVIEW_BYTE_COUNT)}.`,
     text.includes(REPLACEMENT_CHARACTER) &&
