@@ -6,7 +6,7 @@ import { Pill, type PillProps } from '../../components/Pill';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../state/connection';
-import { space, typography } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, space, typography } from '../../theme';
 import {
   formatPercentage,
   getMetricStatus,
@@ -44,7 +44,9 @@ export function MetricTile({ name, title, query, reading }: MetricTileProps): Re
       return (
         <>
           <View style={styles.figures}>
-            <Text variant="monoFigure">{reading.figure}</Text>
+            <Text variant="monoFigure" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {reading.figure}
+            </Text>
             {pill && <Pill {...pill} />}
           </View>
           <Text variant="monoSmall" color="onSurfaceMuted">
