@@ -22,10 +22,11 @@ const COPY_DIRECTORY_NAMES = ['DocumentPicker', 'uploads'];
 export const expoFilePicker: FilePicker = {
   async pickFiles() {
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-    return (assets ?? []).map(({ uri, name, mimeType = 'application/octet-stream' }) => ({
+    return (assets ?? []).map(({ uri, name, mimeType }) => ({
       uri,
       name,
-      mimeType,
+      // Android reports an unknown type as null, although the declared type says undefined.
+      mimeType: mimeType || 'application/octet-stream',
       byteCount: new File(uri).size,
     }));
   },

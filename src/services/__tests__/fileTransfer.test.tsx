@@ -80,6 +80,13 @@ describe('expoFilePicker', () => {
     ]);
   });
 
+  it("supplies a type for Android's null", async () => {
+    const asset = { ...createCopy(), lastModified: 0, mimeType: null as unknown as string };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+    expect(await expoFilePicker.pickFiles()).toMatchObject([{ mimeType: 'application/octet-stream' }]);
+  });
+
   it('returns no files when the user cancels', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 

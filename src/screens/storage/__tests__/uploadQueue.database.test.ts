@@ -193,6 +193,16 @@ describe('a name collision', () => {
     expect(await storage.readContents()).toMatchObject({ 'a.txt': 'new', 'b.txt': 'new' });
   });
 
+  it('under a name chosen after Replace for all is asked again', async () => {
+    await pickFiles(['a.txt', 'new'], ['表.txt', 'new']);
+    await answerConflict('replace', { appliesToAll: true });
+
+    resumeUploads(phone, getUploads(phone), { name: 'b.txt' });
+    await waitUntilIdle();
+
+    expect(getStatuses()).toEqual(['done', 'conflict']);
+  });
+
   it('is asked again for a later pick', async () => {
     await pickFiles(['a.txt', 'new']);
     await answerConflict('replace', { appliesToAll: true });

@@ -152,7 +152,13 @@ export function resolveConflict(
     ({ id, batchId, conflictPolicy }) =>
       appliesToBatch && batchId === upload.batchId && id !== upload.id && conflictPolicy === 'ask',
   );
-  updateUploads(services, otherUploads, { conflictPolicy: action === 'replace' ? 'replace_foreign' : 'rename' });
+  if (action === 'rename') {
+    updateUploads(services, otherUploads, { conflictPolicy: 'rename' });
+  } else {
+    // A name that the user has yet to choose could belong to an unrelated object.
+    const namedUploads = otherUploads.filter(({ status }) => status !== 'invalid_name');
+    updateUploads(services, namedUploads, { conflictPolicy: 'replace_foreign' });
+  }
   resumeUploads(services, [upload], { conflictPolicy: action });
   resumeUploads(
     services,
