@@ -5,9 +5,9 @@ export const LOG_PAGE_SIZE = 1000;
 /** Characters that a page holds of each text field. A Postgres message can have 100,000. */
 export const MAX_FIELD_LENGTH = 1000;
 
-/** ClickHouse treats a backslash in a literal as an escape character, unlike PostgreSQL. */
+/** Doubles quotes and backslashes, as the Supabase CLI does. ClickHouse treats a backslash as an escape character. */
 function quoteClickHouseLiteral(value: string): string {
-  return `'${value.replace(/[\\']/g, '\\$&')}'`;
+  return `'${value.replace(/[\\']/g, '$&$&')}'`;
 }
 
 function buildAttributeExpression(key: string | undefined): string {

@@ -7,7 +7,7 @@ interface ClickHouseQuery {
   limit: number;
 }
 
-const TOKEN = /'(?:\\[^]|[^'\\])*'|\w+|>=|\S/g;
+const TOKEN = /'(?:\\[^]|''|[^'\\])*'|\w+|>=|\S/g;
 
 const FUNCTIONS: Record<string, (...values: unknown[]) => unknown> = {
   concat: (...values) => values.join(''),
@@ -55,7 +55,7 @@ export function parseClickHouseQuery(sql: string): ClickHouseQuery {
   function parseOperand(): Expression {
     const token = readToken();
     if (/^'[^]*'$/.test(token)) {
-      const text = token.slice(1, -1).replace(/\\([^])/g, '$1');
+      const text = token.slice(1, -1).replace(/\\([^])|'(')/g, '$1$2');
       return () => text;
     }
     if (/^\d+$/.test(token)) return () => Number(token);
