@@ -29,8 +29,10 @@ export function usePolledQuery<Data>(
   const { data = [], dataUpdatedAt, error, errorUpdatedAt, refetch } = query;
   const intervalMs = getIntervalMs(data);
   // Another request would only repeat these errors; Retry and pull-to-refresh still send one.
+  // A rate limit's banner sends one when its countdown ends.
   const isRefused =
-    error instanceof UserFacingError || isApiError(error, 'forbidden', 'unauthorized', 'payment_required');
+    error instanceof UserFacingError ||
+    isApiError(error, 'forbidden', 'unauthorized', 'payment_required', 'rate_limited');
   const shouldPoll = isActive && !isRefused;
 
   useEffect(() => {

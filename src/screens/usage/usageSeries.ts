@@ -65,6 +65,7 @@ export function summarizeSeries(
     const total = values.reduce((sum, value) => sum + value, 0);
     return { figure: formatValue(total), caption: `peak ${formatValue(Math.max(...values))} a day` };
   }
+  if (values.length === 1) return { figure: formatValue(lastValue), caption: '' };
   const change = lastValue - firstValue;
   const caption = change === 0 ? 'no change' : `${change > 0 ? '+' : '-'}${formatValue(Math.abs(change))}`;
   return { figure: formatValue(lastValue), caption };

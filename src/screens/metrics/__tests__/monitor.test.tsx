@@ -103,6 +103,19 @@ describe('Metrics', () => {
     expect(await screen.findByText(/^of \d+ allowed$/)).toBeOnTheScreen();
   });
 
+  it('sends no poll until a rate limit ends, and then recovers', async () => {
+    const fault = { path: '/database/query', bodyIncludes: 'blockingPids', effect: 'rate_limited', count: 1 } as const;
+    const app = await renderApp({ url, arrange: ({ standIn }) => standIn.addFault(fault) });
+    await screen.findByText(/^Rate limited/);
+    const fetchSpy = jest.spyOn(app.services, 'fetch');
+
+    await act(async () => app.phone.clock.advance(20_000));
+    expect(fetchSpy.mock.calls.filter(([, init]) => String(init?.body).includes('blockingPids'))).toEqual([]);
+    app.advanceClock(11_000);
+
+    expect(await screen.findByText('Nothing is running')).toBeOnTheScreen();
+  });
+
   it('stops polling under the lock', async () => {
     const app = await renderApp({ url });
     await screen.findByText('Nothing is running');

@@ -79,6 +79,10 @@ describe('a series', () => {
     expect(summarizeSeries(createPoints(null, 9, 5, null), 'gauge', String)).toEqual({ figure: '5', caption: '-4' });
   });
 
+  it('states no change of a gauge with one known day', () => {
+    expect(summarizeSeries(createPoints(null, 9), 'gauge', String)).toEqual({ figure: '9', caption: '' });
+  });
+
   it('has no summary without a known day', () => {
     expect(summarizeSeries(createPoints(null), 'counter', String)).toBeNull();
   });
