@@ -31,6 +31,12 @@ const TARGETS_BY_SHAPE = {
   },
   unrelated: (index, getRandomIndex) => (getRandomIndex(5) === 0 ? [getRandomIndex(index)] : []),
   random: (index, getRandomIndex) => Array.from({ length: index % 3 === 0 ? 2 : 1 }, () => getRandomIndex(index)),
+  // A multi-tenant application: most tables point to the tenant, many to the user, and some to a table of their module.
+  tenants: (index, getRandomIndex) => [
+    ...(getRandomIndex(10) < 7 ? [0] : []),
+    ...(index > 1 && getRandomIndex(10) < 4 ? [1] : []),
+    ...(getRandomIndex(10) < 6 ? [index - 1 - getRandomIndex(Math.min(index, CLUSTER_SIZE))] : []),
+  ],
 } satisfies Record<string, GetTargets>;
 
 export type SchemaShape = keyof typeof TARGETS_BY_SHAPE;

@@ -4,11 +4,14 @@ import { findNearestRect, getDistanceToRect, type Point, type Rect, type Size } 
 import { createLinkRouter, type Port, type Route } from './linkRouting';
 import type { ForeignKey, SchemaGraph, Table } from './schemaGraph';
 import { computeSchemaLayout, type SchemaLayout } from './schemaLayout';
+import { runInTimeSlices } from './timeSlicing';
 
 export interface ArrangedGraph {
   graph: SchemaGraph;
   /** Positions of the folded cards, in the order of `graph.tables`. */
   layout: SchemaLayout;
+  /** The links between the folded cards. */
+  links: DiagramLink[];
 }
 
 export interface DiagramCard extends Rect, CardContent {
@@ -27,13 +30,6 @@ export interface Diagram {
   cards: DiagramCard[];
   links: DiagramLink[];
   size: Size;
-}
-
-export async function arrangeGraph(graph: SchemaGraph, signal?: AbortSignal): Promise<ArrangedGraph> {
-  const width = getCardWidth(graph.tables);
-  const nodes = graph.tables.map((table) => ({ id: table.id, width, height: getCardContent(table, false).height }));
-  const edges = graph.foreignKeys.map(({ sourceId, targetId }) => ({ source: sourceId, target: targetId }));
-  return { graph, layout: await computeSchemaLayout({ nodes, edges }, signal) };
 }
 
 /** Groups `cards` by column. An expanded card pushes those below it down, so that nothing else moves. */
@@ -55,28 +51,63 @@ export function getPort(card: DiagramCard, columnName: string | undefined): Port
   return { columnIndex: card.columnIndex, y: card.y + offsetY };
 }
 
-export function buildDiagram({ graph, layout }: ArrangedGraph, expandedIds: readonly string[]): Diagram {
+function createCards(graph: SchemaGraph, layout: SchemaLayout, expandedIds: readonly string[]): DiagramCard[] {
   const cards = graph.tables.flatMap((table, index): DiagramCard[] => {
     const node = layout.nodes[index];
     const content = getCardContent(table, expandedIds.includes(table.id));
     return node ? [{ ...node, ...content, table, neighborIds: new Set() }] : [];
   });
   const cardsById = new Map(cards.map((card) => [card.table.id, card]));
-  const routeLink = createLinkRouter(stackCards(cards), cards[0]?.width ?? 0);
+  for (const { sourceId, targetId } of graph.foreignKeys) {
+    if (sourceId === targetId) continue;
+    cardsById.get(sourceId)?.neighborIds.add(targetId);
+    cardsById.get(targetId)?.neighborIds.add(sourceId);
+  }
+  return cards;
+}
 
-  const links = graph.foreignKeys.flatMap((foreignKey) => {
+/** Yields the link of each column pair of `foreignKeys`. `columns` are the result of `stackCards`. */
+function* generateLinks(foreignKeys: ForeignKey[], columns: DiagramCard[][]): Generator<DiagramLink, void> {
+  const cards = columns.flat();
+  const cardsById = new Map(cards.map((card) => [card.table.id, card]));
+  const routeLink = createLinkRouter(columns, cards[0]?.width ?? 0);
+
+  for (const foreignKey of foreignKeys) {
     const source = cardsById.get(foreignKey.sourceId);
     const target = cardsById.get(foreignKey.targetId);
-    if (!source || !target) return [];
-    if (source !== target) {
-      source.neighborIds.add(target.table.id);
-      target.neighborIds.add(source.table.id);
+    if (!source || !target) continue;
+    for (const [sourceColumnName, targetColumnName] of foreignKey.columnPairs) {
+      yield { foreignKey, ...routeLink(getPort(source, sourceColumnName), getPort(target, targetColumnName)) };
     }
-    return foreignKey.columnPairs.map(([sourceColumnName, targetColumnName]) => ({
-      foreignKey,
-      ...routeLink(getPort(source, sourceColumnName), getPort(target, targetColumnName)),
-    }));
-  });
+  }
+}
+
+function* collectInSteps<Item>(items: Iterable<Item>): Generator<void, Item[]> {
+  const collectedItems = [];
+  for (const item of items) {
+    collectedItems.push(item);
+    yield;
+  }
+  return collectedItems;
+}
+
+/** Lays out the folded cards and routes their links, both in time slices. */
+export async function arrangeGraph(graph: SchemaGraph, signal?: AbortSignal): Promise<ArrangedGraph> {
+  const width = getCardWidth(graph.tables);
+  const nodes = graph.tables.map((table) => ({ id: table.id, width, height: getCardContent(table, false).height }));
+  const edges = graph.foreignKeys.map(({ sourceId, targetId }) => ({ source: sourceId, target: targetId }));
+  const layout = await computeSchemaLayout({ nodes, edges }, signal);
+  const columns = stackCards(createCards(graph, layout, []));
+  const links = await runInTimeSlices(collectInSteps(generateLinks(graph.foreignKeys, columns)), signal);
+  return { graph, layout, links };
+}
+
+/** With `expandedIds`, the links are routed again at once, so that they move in the same frame as the cards. */
+export function buildDiagram(arrangedGraph: ArrangedGraph, expandedIds: readonly string[]): Diagram {
+  const { graph, layout } = arrangedGraph;
+  const cards = createCards(graph, layout, expandedIds);
+  const columns = stackCards(cards);
+  const links = expandedIds.length > 0 ? [...generateLinks(graph.foreignKeys, columns)] : arrangedGraph.links;
 
   const width = Math.max(0, ...cards.map((card) => card.x + card.width));
   const height = Math.max(0, ...cards.map((card) => card.y + card.height));
