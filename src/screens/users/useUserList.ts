@@ -37,8 +37,12 @@ export function useUserList(filter: UserFilter, sort: UserSort): UserListQuery {
       placeholderData: keepPreviousData,
       select: mergePages,
     });
-  // A separate request, so that counting never delays the rows.
-  const countQuery = useProjectQuery(['users', 'count', filter], (_, signal) => fetchUserCount(client, filter, signal));
+  // A count scans the table again, so it follows the rows and is skipped once all of them are loaded.
+  const countQuery = useProjectQuery(
+    ['users', 'count', filter],
+    (_, signal) => fetchUserCount(client, filter, signal),
+    { enabled: hasNextPage && !isPlaceholderData },
+  );
 
   function refresh(): Promise<unknown> {
     // Refetching takes one request for each loaded page.
@@ -46,7 +50,7 @@ export function useUserList(filter: UserFilter, sort: UserSort): UserListQuery {
       queryKey,
       (loaded) => loaded && { pages: loaded.pages.slice(0, 1), pageParams: loaded.pageParams.slice(0, 1) },
     );
-    void countQuery.refetch();
+    if (hasNextPage) void countQuery.refetch();
     return refetch();
   }
 
@@ -60,6 +64,6 @@ export function useUserList(filter: UserFilter, sort: UserSort): UserListQuery {
     },
     hasNextPage,
     isOutdated: isPlaceholderData,
-    totalCount: countQuery.data,
+    totalCount: hasNextPage ? countQuery.data : data?.length,
   };
 }

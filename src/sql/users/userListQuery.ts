@@ -28,8 +28,12 @@ const SORTS = {
 
 export type UserSort = keyof typeof SORTS;
 
-const ADDRESS_IN_MAIL_HEADER = /(?:<|^mailto:)([^\s<>]+@[^\s<>]+)/i;
-const FORMATTED_PHONE_NUMBER = /^[+(\s]*\d[\d\s().-]*$/;
+const ADDRESS_IN_MAIL_HEADER = /(?:<|^mailto:)([^\s<>]+@[^\s<>?]+)/i;
+const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const EMAIL_ADDRESS = /^\S+@\S+$/;
+const FORMATTED_PHONE_NUMBER = /^(?:tel:)?[+(\s]*\d[\d\s()./\u2010-\u2015-]*$/;
+/** Contacts and mail apps surround copied text with these zero-width and direction marks. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Appends `value` to `parameters` and returns its placeholder. */
 function bindParameter(parameters: string[], value: string): string {
@@ -39,22 +43,26 @@ function bindParameter(parameters: string[], value: string): string {
 function buildSearchCondition(searchText: string, parameters: string[]): string {
   // iOS types an apostrophe as U+2019, in the search field and in the form that stored the name.
   const term = (ADDRESS_IN_MAIL_HEADER.exec(searchText)?.[1] ?? searchText).replaceAll('’', "'");
+  if (UUID.test(term)) return `users.id = ${bindParameter(parameters, term)}`;
   const pattern = bindParameter(parameters, buildContainsPattern(term));
-  const conditions = [
-    `users.email ilike ${pattern}`,
-    `replace(concat_ws(chr(10), ${NAME_EXPRESSIONS.join(', ')}), chr(8217), '''') ilike ${pattern}`,
-  ];
-  if (/^[\da-f-]+$/i.test(term)) conditions.push(`users.id::text ilike ${pattern}`);
+  if (EMAIL_ADDRESS.test(term)) return `users.email ilike ${pattern}`;
+
+  // One ILIKE over the joined text costs less than one for each value.
+  const values = ['users.email', ...NAME_EXPRESSIONS, ...(/^[\da-f-]+$/i.test(term) ? ['users.id'] : [])];
+  const text = `concat_ws(chr(10), ${values.join(', ')})`;
+  const conditions = [`${term.includes("'") ? `replace(${text}, chr(8217), '''')` : text} ilike ${pattern}`];
   if (FORMATTED_PHONE_NUMBER.test(term)) {
-    // Auth stores a phone number as digits only.
-    conditions.push(`users.phone like ${bindParameter(parameters, buildContainsPattern(term.replace(/\D/g, '')))}`);
+    // Auth stores the digits of the international form, which has no dialing prefix 0 or 00.
+    const digits = term.replace(/\(0\)|\D/g, '').replace(/^0{1,2}(?=\d{6})/, '');
+    conditions.push(`users.phone like ${bindParameter(parameters, buildContainsPattern(digits))}`);
   }
   return conditions.join(' or ');
 }
 
 function buildFilterCondition({ searchText, status, provider }: UserFilter, parameters: string[]): string {
   const conditions = [];
-  if (searchText.trim() !== '') conditions.push(buildSearchCondition(searchText.trim(), parameters));
+  const visibleText = searchText.replace(INVISIBLE_CHARACTERS, '').trim();
+  if (visibleText !== '') conditions.push(buildSearchCondition(visibleText, parameters));
   if (status) conditions.push(STATUS_CONDITIONS[status]);
   if (provider) conditions.push(`${PROVIDERS_EXPRESSION} ? ${bindParameter(parameters, provider)}`);
   return conditions.map((condition) => `(${condition})`).join(' and ') || 'true';

@@ -88,6 +88,10 @@ describe('search', () => {
     ['a pasted From header', 'A. O. <Astrid@example.org>', 'astrid@example.org'],
     ['a pasted mailto link', 'mailto:astrid@example.org', 'astrid@example.org'],
     ['a formatted phone number', '+1 (555) 010-4477', '15550104477'],
+    ['a mailto link with a subject', 'mailto:astrid@example.org?subject=Help', 'astrid@example.org'],
+    ['a phone number copied from iOS Contacts', '\u202a+1\u00a0(555)\u00a0010\u20114477\u202c', '15550104477'],
+    ['a phone number with a national prefix', '0555 / 010 4477', '15550104477'],
+    ['a phone number with an international prefix', '001 (0)555 0104477', '15550104477'],
     ['a literal percent sign', '%', 'pending@example.org'],
     ['a literal underscore', '_', 'expired_ban@example.org'],
   ])('finds a user by %s', async (_, searchText, expectedLabel) => {
