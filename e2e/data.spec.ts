@@ -61,7 +61,7 @@ test.describe('on a phone set to Asia/Kolkata', () => {
     await tapButton(page, 'Done');
     await tapButton(page, 'Insert');
 
-    await expect(page.getByRole('heading', { name: 'Row 9007199254740995' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Ship log 9007199254740995' })).toBeVisible();
     expect(
       await executeSql('select id::text, "dockNo", "arrives.at"::text as time, "__proto__" as items from "Ship Log"'),
     ).toEqual([{ id: '9007199254740995', dockNo: 4, time: '2026-03-08 02:30:00', items: ['O\'Neil, "🙂"'] }]);

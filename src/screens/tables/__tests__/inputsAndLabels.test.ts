@@ -1,7 +1,9 @@
 import { FIRST_PAGE } from '../../../sql/rows/rowPageQuery';
 import { formatPageRange, reconcileTotal } from '../browser/pageLabels';
+import { formatRowNoun } from '../form/rowTitle';
 import { replaceDateTimeParts } from '../inputs/dateTimeText';
 import { parseInput } from '../inputs/parseInput';
+import { undoSmartPunctuation } from '../inputs/smartPunctuation';
 import type { ValueType } from '../inputs/valueType';
 
 function createType(kind: ValueType['kind'], scalarTypeName: string, fields?: Partial<ValueType>): ValueType {
@@ -11,6 +13,9 @@ function createType(kind: ValueType['kind'], scalarTypeName: string, fields?: Pa
 const TYPES = {
   numeric: createType('decimal', 'numeric'),
   'numeric(5,2)': createType('decimal', 'numeric', { typeModifier: (5 << 16) + 2 + 4 }),
+  'numeric(5,-2)': createType('decimal', 'numeric', { typeModifier: (5 << 16) + (-2 & 0x7ff) + 4 }),
+  'numeric(2,2)': createType('decimal', 'numeric', { typeModifier: (2 << 16) + 2 + 4 }),
+  interval: createType('other', 'interval'),
   int2: createType('integer', 'int2'),
   'int2[]': createType('integer', 'int2', { isArray: true }),
   'varchar(2)': createType('text', 'varchar', { typeModifier: 2 + 4 }),
@@ -29,6 +34,14 @@ describe('parseInput', () => {
     ['numeric', '0,125', '0.125'],
     ['numeric', '−3 ', '-3'],
     ['numeric(5,2)', '123.450', '123.450'],
+    ['numeric(5,2)', '1.005e1', '1.005e1'],
+    ['numeric(5,-2)', '1200', '1200'],
+    ['numeric(2,2)', '0.05', '0.05'],
+    ['money', '-$1,234.50', '-$1,234.50'],
+    ['interval', '1 day, 2.5 hours', '1 day, 2.5 hours'],
+    ['timestamp', '2026-03-08 2:30 PM', '2026-03-08 2:30 PM'],
+    ['timestamptz', '0044-03-15 12:00:00+00:53:28 BC', '0044-03-15 12:00:00+00:53:28 BC'],
+    ['timestamptz', '2026-03-08 10:00 America/Sao_Paulo', '2026-03-08 10:00 America/Sao_Paulo'],
     ['varchar(2)', '🙂🙂', '🙂🙂'],
     ['int2[]', '{ 1, NULL ,٢}', '{1,NULL,2}'],
     ['timestamp', ' 2026-03-08T02:30 ', '2026-03-08T02:30'],
@@ -42,7 +55,16 @@ describe('parseInput', () => {
     ['numeric', '', 'Enter a number'],
     ['numeric(5,2)', '1.005', 'at most 2 decimal places'],
     ['numeric(5,2)', '1000', 'at most 3 digits'],
+    ['numeric(5,2)', '1e-5', 'at most 2 decimal places'],
+    ['numeric(5,-2)', '1250', 'multiple of 100'],
+    ['numeric(2,2)', '1', 'below 1'],
     ['money', '12,5', 'comma'],
+    ['money', '12,50 $', 'comma'],
+    ['money', '1.234,56', 'comma'],
+    ['money', '1.005', 'at most 2 decimal places'],
+    ['interval', '1,5 hours', 'comma'],
+    ['timestamptz', '2026-03-08 10:00 UTC+2', 'Replace "UTC+2" with an offset'],
+    ['timestamptz', '2026-03-08 10:00 IST', 'Replace "IST" with an offset'],
     ['int2', '32768', 'from -32768 to 32767'],
     ['int2', '1,5', 'comma'],
     ['int2[]', '[1, 2]', 'braces'],
@@ -71,6 +93,40 @@ describe('replaceDateTimeParts', () => {
     ['time', '07:00:00', { minute: '45' }, '07:45:00'],
   ] as const)('changes %s value %j by %j and nothing else', (typeName, text, parts, expected) => {
     expect(replaceDateTimeParts(TYPES[typeName], text, parts, nowMs)).toBe(expected);
+  });
+});
+
+describe('undoSmartPunctuation', () => {
+  it.each([
+    ['a typed apostrophe', 'ONeil', 'O’Neil', "O'Neil"],
+    ['a typed quote', '{', '{“', '{"'],
+    ['a quote typed over a selection', 'a bc d', 'a “ d', 'a " d'],
+    ['two typed hyphens', 'a -', 'a —', 'a --'],
+  ])('restores %s', (_, previousText, text, expected) => {
+    expect(undoSmartPunctuation(previousText, text)).toBe(expected);
+  });
+
+  it.each([
+    ['a stored quote when another character is typed', 'it’s', 'it’s!'],
+    ['a stored quote when the character before it is deleted', 'it’s', 'i’s'],
+    ['pasted quotes', '', '“quoted”'],
+    ['an em dash chosen on the keyboard', 'a ', 'a —'],
+  ])('keeps %s', (_, previousText, text) => {
+    expect(undoSmartPunctuation(previousText, text)).toBe(text);
+  });
+});
+
+describe('formatRowNoun', () => {
+  it.each([
+    ['orders', 'Order'],
+    ['order_items', 'Order item'],
+    ['ProductCategories', 'Product category'],
+    ['addresses', 'Address'],
+    ['warehouses', 'Warehouse'],
+    ['order_status', 'Order status'],
+    ['inventory', 'Inventory'],
+  ])('names a row of %s as %s', (tableName, expected) => {
+    expect(formatRowNoun(tableName)).toBe(expected);
   });
 });
 

@@ -14,10 +14,9 @@ import { formatQuantity } from '../../../format/counts';
 import { useProject } from '../../../hooks/useProject';
 import { routes } from '../../../navigation/routes';
 import { useUnsavedChangesGuard } from '../../../navigation/useUnsavedChangesGuard';
-import { getDisplayValue, type Row } from '../../../sql/rows/cells';
-import { findLabelColumnName } from '../../../sql/rows/relationQueries';
+import type { Row } from '../../../sql/rows/cells';
 import { buildUpdateSql } from '../../../sql/rows/rowStatements';
-import { formatTableName, getColumn, getPrimaryKey, type TableDefinition } from '../../../sql/rows/tableDefinition';
+import { formatTableName, getPrimaryKey, type TableDefinition } from '../../../sql/rows/tableDefinition';
 import { ReadOnlyBanner } from '../ReadOnlyBanner';
 import { getReadOnlyReason } from '../tableKinds';
 import { useTableRefresh } from '../tableQueries';
@@ -27,17 +26,11 @@ import { ReferencedBy } from './ReferencedBy';
 import { createFieldDraft, getChanges, getLoadedRow, isEdited } from './rowDraft';
 import { RowFields } from './RowFields';
 import { getFields, loadRow, useRowForm } from './rowForm';
+import { getRowTitle } from './rowTitle';
 import { SavedBanner } from './SavedBanner';
 import { SubmitStatus } from './SubmitStatus';
 import { useRowDelete } from './useRowDelete';
 import { useRowUpdate } from './useRowUpdate';
-
-/** The row's name where it has one, and otherwise its key. */
-function getRowTitle(table: TableDefinition, row: Row): string {
-  const labelName = findLabelColumnName(table.columns.filter(({ kind }) => kind === 'text').map(({ name }) => name));
-  const label = labelName && getDisplayValue(row[getColumn(table, labelName).index]);
-  return label || `Row ${table.keyColumns.map(({ index }) => row[index]).join(', ')}`;
-}
 
 interface RowEditorProps {
   table: TableDefinition;

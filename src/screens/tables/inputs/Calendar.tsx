@@ -65,7 +65,7 @@ export function Calendar({ date, nowMs, onChange }: CalendarProps): ReactElement
       <View style={styles.line}>
         <IconButton isPlain icon="play-back-outline" label="Previous year" onPress={() => moveByMonths(-12)} />
         <IconButton isPlain icon="chevron-back" label="Previous month" onPress={() => moveByMonths(-1)} />
-        <Text variant="bodyStrong" isCentered style={styles.caption}>
+        <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.caption}>
           {format(monthStart, 'MMM yyyy')}
         </Text>
         <IconButton isPlain icon="chevron-forward" label="Next month" onPress={() => moveByMonths(1)} />
@@ -73,7 +73,14 @@ export function Calendar({ date, nowMs, onChange }: CalendarProps): ReactElement
       </View>
       <View aria-hidden style={styles.line}>
         {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} variant="label" color="onSurfaceMuted" isCentered style={styles.caption}>
+          <Text
+            key={name}
+            variant="label"
+            color="onSurfaceMuted"
+            isCentered
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.caption}
+          >
             {name}
           </Text>
         ))}

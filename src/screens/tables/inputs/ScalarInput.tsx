@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
@@ -7,26 +7,28 @@ import { formatJson } from '../../../format/json';
 import { size } from '../../../theme';
 import { ChoiceInput } from './ChoiceInput';
 import { DateTimeSheet } from './DateTimeSheet';
+import { undoSmartPunctuation } from './smartPunctuation';
 import { getChoices, type ValueType } from './valueType';
 
 const MAX_LINE_COUNT = 8;
-/** About what one line of a field holds on a small phone. */
+/** About what one line of a field holds on a small phone, at a font scale of 1. */
 const LINE_LENGTH = 26;
 // The iOS number pads have no minus sign.
 const NUMBER_KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' } as const);
 
-function estimateLineCount(text: string): number {
-  const lines = text.slice(0, MAX_LINE_COUNT * LINE_LENGTH).split('\n');
-  const lineCount = lines.reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / LINE_LENGTH)), 0);
+function estimateLineCount(text: string, fontScale: number): number {
+  const lineLength = LINE_LENGTH / fontScale;
+  const lines = text.slice(0, MAX_LINE_COUNT * lineLength).split('\n');
+  const lineCount = lines.reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / lineLength)), 0);
   return Math.min(lineCount, MAX_LINE_COUNT);
 }
 
-function getKeyboardProps({ kind, isArray }: ValueType, text: string): TextInputProps {
+function getKeyboardProps({ kind, isArray }: ValueType, text: string, fontScale: number): TextInputProps {
   if (isArray || kind === 'text' || kind === 'json' || kind === 'uuid' || kind === 'other') {
     // A single-line input would drop stored line breaks, and the ASCII keyboard has no emoji or other scripts.
     return {
       multiline: true,
-      numberOfLines: estimateLineCount(text),
+      numberOfLines: estimateLineCount(text, fontScale),
       keyboardType: 'default',
       // Return must not append an invisible line break to a one-line value such as an email address.
       submitBehavior: kind === 'json' || text.includes('\n') ? 'newline' : 'blurAndSubmit',
@@ -44,6 +46,7 @@ export interface ValueInputProps extends TextFieldProps {
 /** The input that suits `type`. An array is edited as its literal; ValueInput adds the list editor. */
 export function ScalarInput({ type, trailing, ...fieldProps }: ValueInputProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const { label, value, onChangeText } = fieldProps;
   const choices = getChoices(type);
   if (choices) return <ChoiceInput {...fieldProps} choices={choices} trailing={trailing} />;
@@ -53,8 +56,9 @@ export function ScalarInput({ type, trailing, ...fieldProps }: ValueInputProps):
     <>
       <TextField
         isCode
-        {...getKeyboardProps(type, value)}
+        {...getKeyboardProps(type, value, fontScale)}
         {...fieldProps}
+        onChangeText={(text) => onChangeText(Platform.OS === 'ios' ? undoSmartPunctuation(value, text) : text)}
         style={[styles.input, value === '' && styles.placeholder]}
         trailing={
           <>

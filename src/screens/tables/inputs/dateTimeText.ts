@@ -5,8 +5,10 @@ import type { ParsedInput, ValueType } from './valueType';
 const DATE = String.raw`(\d{4,}-\d{1,2}-\d{1,2})`;
 const TIME = String.raw`(\d{1,2}):(\d{2})(:\d{2}(?:\.\d+)?)?`;
 const DATE_TIME = new RegExp(`^${DATE}?(?:[ T]*${TIME})?(.*)$`, 'i');
-/** What may follow the time without being a time zone. */
-const ZONELESS_SUFFIX = /^\s*(?:[ap]m)?\s*(?:bc|ad)?$/i;
+/** Captures the time zone among what may follow the time. */
+const SUFFIX = /^\s*(?:[ap]m\b)?\s*(.*?)\s*(?:\b(?:bc|ad))?$/i;
+/** An offset, UTC or a region. PostgreSQL reads UTC+2 as two hours west of Greenwich, and IST as Israel's time. */
+const UNAMBIGUOUS_TIME_ZONE = /^(?:[+-][\d:]+|z|utc|gmt|[a-z]+(?:\/[a-z_-]+)+)$/i;
 const SPECIAL_VALUE = /^(?:[+-]?infinity|now|today|tomorrow|yesterday|epoch)$/i;
 
 /** The pieces of a date, time or timestamp, each as it was written. A missing piece is the empty string. */
@@ -67,8 +69,15 @@ export function parseDateTime(type: ValueType, text: string): ParsedInput {
   }
   // PostgreSQL would drop these parts without notice.
   if (type.kind === 'date' && hour !== '') return { error: 'This column stores no time of day. Enter the date alone.' };
-  if (!hasTimeZone(type) && !ZONELESS_SUFFIX.test(suffix)) {
-    return { error: `This column stores no time zone. Remove "${suffix.trim()}".` };
-  }
-  return { value };
+  const timeZone = SUFFIX.exec(suffix)?.[1];
+  if (!timeZone) return { value };
+  if (!hasTimeZone(type)) return { error: `This column stores no time zone. Remove "${timeZone}".` };
+  return UNAMBIGUOUS_TIME_ZONE.test(timeZone)
+    ? { value }
+    : { error: `Replace "${timeZone}" with an offset from UTC, such as +02:00.` };
+}
+
+/** PostgreSQL reads a comma as a space, and so `1,5 hours` as 1 day and 5 hours. */
+export function parseInterval(text: string): ParsedInput {
+  return /\d,\d/.test(text) ? { error: 'Use a point for decimals, not a comma.' } : { value: text };
 }

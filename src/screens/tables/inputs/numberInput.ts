@@ -2,7 +2,7 @@ import { formatQuantity } from '../../../format/counts';
 import type { ParsedInput, ValueType } from './valueType';
 
 const INTEGER_BIT_COUNTS: Record<string, number> = { int2: 16, int4: 32, int8: 64 };
-const DECIMAL = /^[+-]?(?:(\d*)\.?(\d*))(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(?:(\d*)\.?(\d*))(?:e([+-]?\d+))?$/i;
 const SPECIAL_DECIMAL = /^(?:nan|[+-]?inf(?:inity)?)$/i;
 /** atttypmod counts the 4-byte header of a variable-length value. */
 export const TYPE_MODIFIER_OFFSET = 4;
@@ -28,18 +28,26 @@ export function parseInteger({ scalarTypeName }: ValueType, text: string): Parse
     : { error: `Enter a number from ${-limit} to ${limit - BigInt(1)}.` };
 }
 
-/** PostgreSQL would round excess decimals without notice. */
-function findPrecisionError(typeModifier: number, integerDigits: string, decimalDigits: string): string | null {
-  const precision = (typeModifier - TYPE_MODIFIER_OFFSET) >> 16;
-  const scale = (typeModifier - TYPE_MODIFIER_OFFSET) & 0xffff;
-  // Covers a column without a modifier, and the negative or oversized scales that the database checks alone.
-  if (typeModifier < 0 || scale > precision) return null;
+/** The precision and scale of `numeric(p, s)`. The scale is a signed 11-bit field. */
+function decodeNumericModifier(typeModifier: number): { precision: number; scale: number } {
+  const bits = typeModifier - TYPE_MODIFIER_OFFSET;
+  return { precision: bits >> 16, scale: ((bits & 0x7ff) ^ 0x400) - 0x400 };
+}
 
-  if (decimalDigits.replace(/0+$/, '').length > scale) return `Use at most ${formatQuantity(scale, 'decimal place')}.`;
-  if (integerDigits.replace(/^0+/, '').length > precision - scale) {
-    return `Use at most ${formatQuantity(precision - scale, 'digit')} before the decimal point.`;
+/** PostgreSQL would round excess decimals without notice. `pointIndex` is the number of `digits` before the point. */
+function findPrecisionError(typeModifier: number, digits: string, pointIndex: number): string | null {
+  const firstDigitIndex = digits.search(/[1-9]/);
+  if (typeModifier < 0 || firstDigitIndex === -1) return null;
+  const { precision, scale } = decodeNumericModifier(typeModifier);
+
+  if (digits.replace(/0+$/, '').length - pointIndex > scale) {
+    if (scale < 0) return `Enter a multiple of 1${'0'.repeat(-scale)}.`;
+    return scale === 0 ? 'Enter a whole number.' : `Use at most ${formatQuantity(scale, 'decimal place')}.`;
   }
-  return null;
+  if (pointIndex - firstDigitIndex <= precision - scale) return null;
+  return precision > scale
+    ? `Use at most ${formatQuantity(precision - scale, 'digit')} before the decimal point.`
+    : `Enter a number below ${10 ** (precision - scale)}.`;
 }
 
 export function parseDecimal({ typeModifier }: ValueType, text: string): ParsedInput {
@@ -52,9 +60,18 @@ export function parseDecimal({ typeModifier }: ValueType, text: string): ParsedI
 
   const value = /^[+-]?\d*,\d+$/.test(typedValue) ? typedValue.replace(',', '.') : typedValue;
   if (value.includes(',')) return { error: 'Leave out the comma and use a point for decimals, as in 1234.5.' };
-  const [, integerDigits = '', decimalDigits = '', exponent] = DECIMAL.exec(value) ?? [];
+  const [, integerDigits = '', decimalDigits = '', exponent = '0'] = DECIMAL.exec(value) ?? [];
   if (integerDigits + decimalDigits === '') return { error: 'Enter a number, such as 12.5.' };
 
-  const error = exponent ? null : findPrecisionError(typeModifier, integerDigits, decimalDigits);
+  const pointIndex = integerDigits.length + Number(exponent);
+  const error = findPrecisionError(typeModifier, integerDigits + decimalDigits, pointIndex);
   return error ? { error } : { value };
+}
+
+/** The money type skips every comma, so it would store 12,5 as 125 and 1.234,56 as 1.23. */
+export function parseMoney(text: string): ParsedInput {
+  const amount = /[\d.,]+/.exec(text)?.[0] ?? '';
+  if (!/^(?:\d{1,3}(?:,\d{3})+|\d*)(?:\.\d*)?$/.test(amount))
+    return { error: 'Use a point for decimals, not a comma.' };
+  return /\.\d{2}0*[1-9]/.test(amount) ? { error: 'Use at most 2 decimal places.' } : { value: text };
 }

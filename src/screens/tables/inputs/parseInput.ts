@@ -1,8 +1,8 @@
 import { formatCount, formatQuantity } from '../../../format/counts';
 import { findJsonError } from '../../../format/json';
 import { parseArrayLiteral, serializeArrayLiteral, type ArrayElement } from '../../../sql/rows/arrayLiteral';
-import { parseDateTime } from './dateTimeText';
-import { parseDecimal, parseInteger, TYPE_MODIFIER_OFFSET } from './numberInput';
+import { parseDateTime, parseInterval } from './dateTimeText';
+import { parseDecimal, parseInteger, parseMoney, TYPE_MODIFIER_OFFSET } from './numberInput';
 import { getChoices, getElementType, type ParsedInput, type ValueType } from './valueType';
 
 function parseText({ typeModifier }: ValueType, text: string): ParsedInput {
@@ -64,9 +64,7 @@ export function parseInput(type: ValueType, text: string): ParsedInput {
       return error ? { error } : { value: text };
     }
     case 'other':
-      // money skips commas, so 12,5 would be stored as 125.
-      return type.scalarTypeName === 'money' && /^[^.]*,\d{1,2}$/.test(text.trim())
-        ? { error: 'Use a point for decimals, not a comma.' }
-        : { value: text };
+      if (type.scalarTypeName === 'money') return parseMoney(text);
+      return type.scalarTypeName === 'interval' ? parseInterval(text) : { value: text };
   }
 }
