@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deleteActionSchema, type DeleteEffects } from '../sql/deleteAction';
 import type { ColumnValues, Row } from '../sql/rows/cells';
 import {
   buildIndirectReferenceQuery,
@@ -7,7 +8,7 @@ import {
   buildReferenceCountQuery,
   findLabelColumnName,
 } from '../sql/rows/relationQueries';
-import { deleteActionSchema, type Relation, type TableDefinition } from '../sql/rows/tableDefinition';
+import type { Relation, TableDefinition } from '../sql/rows/tableDefinition';
 import { isApiError } from './apiError';
 import type { ProjectClient } from './projectClient';
 
@@ -47,17 +48,17 @@ export async function fetchReferences(
   return table.references.map((reference, index) => ({ ...reference, rowCount: result?.counts[index] ?? null }));
 }
 
-const indirectReferenceSchema = z.object({
-  schemaName: z.string(),
-  tableName: z.string(),
-  deleteAction: deleteActionSchema,
-});
+const referenceSchema = z.object({ schemaName: z.string(), tableName: z.string(), deleteAction: deleteActionSchema });
 
-export interface DeleteEffects {
-  /** The foreign keys through which rows point, or may point, to the deleted row. */
-  references: CountedReference[];
-  /** The foreign keys that point to tables which the delete cascades to. */
-  indirectReferences: z.infer<typeof indirectReferenceSchema>[];
+/** Adds to `references` the foreign keys that their cascades reach. */
+export async function fetchCascadeEffects(
+  client: ProjectClient,
+  references: DeleteEffects['references'],
+): Promise<DeleteEffects> {
+  const cascades = references.filter(({ deleteAction }) => deleteAction === 'c');
+  const indirectReferences =
+    cascades.length > 0 ? await client.readSql(buildIndirectReferenceQuery(cascades), referenceSchema) : [];
+  return { references, indirectReferences };
 }
 
 export async function fetchDeleteEffects(
@@ -66,8 +67,5 @@ export async function fetchDeleteEffects(
   row: Row,
 ): Promise<DeleteEffects> {
   const references = (await fetchReferences(client, table, row)).filter(({ rowCount }) => rowCount !== 0);
-  const cascades = references.filter(({ deleteAction }) => deleteAction === 'c');
-  const indirectReferences =
-    cascades.length > 0 ? await client.readSql(buildIndirectReferenceQuery(cascades), indirectReferenceSchema) : [];
-  return { references, indirectReferences };
+  return fetchCascadeEffects(client, references);
 }

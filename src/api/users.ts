@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deleteActionSchema } from '../sql/deleteAction';
 import { buildUserDetailQuery } from '../sql/users/userDetailQuery';
 import {
   buildProviderUsageQuery,
@@ -10,7 +11,7 @@ import {
   type UserFilter,
   type UserSort,
 } from '../sql/users/userListQuery';
-import { buildReferenceCountQuery, buildUserForeignKeyQuery } from '../sql/users/userReferenceQuery';
+import { buildUserForeignKeyQuery, buildUserReferenceCountQuery } from '../sql/users/userReferenceQuery';
 import type { ProjectClient } from './projectClient';
 
 const epochMsSchema = z.number().nullable();
@@ -100,8 +101,7 @@ const foreignKeySchema = z.object({
   tableName: z.string(),
   columnName: z.string(),
   referencedColumnName: z.string(),
-  /** What deleting the user does to the referencing rows. */
-  deleteEffect: z.enum(['cascade', 'unlink', 'block']),
+  deleteAction: deleteActionSchema,
 });
 
 type UserForeignKey = z.infer<typeof foreignKeySchema>;
@@ -117,7 +117,7 @@ const STORAGE_OWNERSHIP: UserForeignKey = {
   tableName: 'objects',
   columnName: 'owner_id',
   referencedColumnName: 'id',
-  deleteEffect: 'block',
+  deleteAction: 'r',
 };
 
 /** Resolves with the columns in which at least one row references the user. Takes two requests for any table count. */
@@ -129,7 +129,7 @@ export async function fetchUserReferences(
   const foreignKeys = await client.readSql(buildUserForeignKeyQuery(), foreignKeySchema, { signal });
   const columns = [...foreignKeys, STORAGE_OWNERSHIP];
   const countSchema = z.object({ value: z.string().nullable(), rowCount: z.number() });
-  const counts = await client.readSql(buildReferenceCountQuery(userId, columns), countSchema, { signal });
+  const counts = await client.readSql(buildUserReferenceCountQuery(userId, columns), countSchema, { signal });
 
   return columns.flatMap((column, index) => {
     const { value = null, rowCount = 0 } = counts[index] ?? {};

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ProjectClient } from '../../api/projectClient';
+import { deleteActionSchema } from '../../sql/deleteAction';
 import { buildSchemaGraphQuery } from '../../sql/schemaGraphQuery';
 import type { ForeignKey, SchemaGraph, Table } from './schemaGraph';
 
@@ -44,7 +45,7 @@ const tableRowSchema = z.object({
 const foreignKeyRowSchema = z.object({
   sourceId: z.string(),
   targetId: z.string(),
-  deleteAction: z.enum(['a', 'r', 'c', 'n', 'd']),
+  deleteAction: deleteActionSchema,
   columnPairs: z.array(z.tuple([z.string(), z.string()])),
 });
 

@@ -11,7 +11,7 @@ import { useProject } from '../../hooks/useProject';
 import { useWrite } from '../../hooks/useWrite';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { UserActions } from './UserActions';
-import { deleteUserOrExplain, describeUserDeletion } from './userDeletion';
+import { deleteUserOrExplain, fetchUserDeletionMessage } from './userDeletion';
 import { UserFactors } from './UserFactors';
 import { getUserLabel } from './userLabels';
 import { UserAccountDetails, UserSummaryCard } from './UserProfile';
@@ -28,10 +28,10 @@ export function UserDetails({ user, referencesQuery, onRefresh }: UserDetailsPro
   const closeScreen = useCloseScreen();
   const deletion = useWrite({
     execute: () => deleteUserOrExplain(client, user.id),
-    getConfirmation: () => ({
+    getConfirmation: async () => ({
       title: 'Delete this user?',
       subject: getUserLabel(user),
-      message: describeUserDeletion(referencesQuery.data),
+      message: await fetchUserDeletionMessage(client, user.id),
       objectName: getUserLabel(user),
       actionLabel: 'Delete for good',
       level: 'if_enabled',

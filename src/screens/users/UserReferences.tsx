@@ -6,9 +6,10 @@ import type { UserReference } from '../../api/users';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Group } from '../../components/Group';
 import { ListRow } from '../../components/ListRow';
+import { formatReferenceCount } from '../../format/deleteEffects';
 import { useProject } from '../../hooks/useProject';
 import { routes } from '../../navigation/routes';
-import { formatReferenceCount, getReferenceTableLabel } from './userLabels';
+import { formatTableName } from '../../sql/rows/tableDefinition';
 
 export function UserReferences({ query }: { query: UseQueryResult<UserReference[]> }): ReactElement {
   const { ref } = useProject();
@@ -24,8 +25,8 @@ export function UserReferences({ query }: { query: UseQueryResult<UserReference[
             key={JSON.stringify(reference)}
             isTitleMono
             icon="grid-outline"
-            title={getReferenceTableLabel(reference)}
-            metadata={`${reference.columnName} · ${formatReferenceCount(reference)}`}
+            title={formatTableName(reference, 'public')}
+            metadata={`${reference.columnName} · ${formatReferenceCount(reference.rowCount)}`}
             onPress={() => router.push(routes.tableRows(ref, reference, [[reference.columnName, reference.value]]))}
           />
         ))}

@@ -1,30 +1,26 @@
 import { deleteUser } from '../../api/authAdmin';
 import type { ProjectClient } from '../../api/projectClient';
+import { fetchCascadeEffects } from '../../api/rowRelations';
 import { UserFacingError } from '../../api/userFacingError';
 import { fetchUserReferences, type UserReference } from '../../api/users';
+import { describeDeleteEffects, formatReferenceCount } from '../../format/deleteEffects';
+import { formatTableName } from '../../sql/rows/tableDefinition';
 import { isAuthDatabaseError, throwAuthRefusal } from './authRefusals';
-import { formatReferenceCount, getReferenceTableLabel } from './userLabels';
 
-function listReferences(references: UserReference[], deleteEffect: UserReference['deleteEffect']): string {
-  return references
-    .filter((reference) => reference.deleteEffect === deleteEffect)
-    .map((reference) => `${getReferenceTableLabel(reference)} (${formatReferenceCount(reference)})`)
-    .join(', ');
+/** Counts the references afresh and follows their cascades. A failed count does not prevent the delete. */
+export async function fetchUserDeletionMessage(client: ProjectClient, userId: string): Promise<string> {
+  const effectsText = await fetchUserReferences(client, userId)
+    .then((references) => fetchCascadeEffects(client, references))
+    .then((effects) => describeDeleteEffects(effects, 'public'))
+    .catch(() => "Couldn't check which rows depend on this user. Rows in your tables may be deleted too.");
+  return `This removes the account and its sessions at once, and can't be undone.\n${effectsText}`;
 }
 
-/** `references` is undefined when they could not be counted. */
-export function describeUserDeletion(references: UserReference[] | undefined): string {
-  const summary = "This removes the account and its sessions at once, and can't be undone.";
-  if (!references) return `${summary} Rows in your tables that point to this user may be deleted too.`;
-
-  const effects = [
-    ['Deleted with it', listReferences(references, 'cascade')],
-    ['Kept, but unlinked', listReferences(references, 'unlink')],
-    ['Blocking the delete', listReferences(references, 'block')],
-  ];
-  return [summary, ...effects.filter(([, list]) => list !== '').map(([label, list]) => `${label}: ${list}.`)].join(
-    '\n',
-  );
+function formatBlockingReferences(references: UserReference[]): string {
+  return references
+    .filter(({ deleteAction }) => deleteAction === 'a' || deleteAction === 'r')
+    .map((reference) => `${formatTableName(reference, 'public')} (${formatReferenceCount(reference.rowCount)})`)
+    .join(', ');
 }
 
 /** Deletes the user. When the database refuses, the error names the tables that block the delete. */
@@ -33,7 +29,7 @@ export async function deleteUserOrExplain(client: ProjectClient, userId: string)
     await deleteUser(client, userId);
   } catch (error) {
     if (!isAuthDatabaseError(error)) throwAuthRefusal(error);
-    const blockers = listReferences(await fetchUserReferences(client, userId).catch(() => []), 'block');
+    const blockers = formatBlockingReferences(await fetchUserReferences(client, userId).catch(() => []));
     throw new UserFacingError(
       blockers === ''
         ? 'A trigger, or a row that points to one of the linked rows, blocks the delete. The Postgres logs name it. You can ban the user instead.'

@@ -1,7 +1,5 @@
-import type { UserReference, UserSummary } from '../../api/users';
-import { formatCount, formatQuantity } from '../../format/counts';
+import type { UserSummary } from '../../api/users';
 import { getInitials } from '../../format/text';
-import { MAX_REFERENCE_COUNT } from '../../sql/users/userReferenceQuery';
 
 /** Auth stores an E.164 number without its plus sign. */
 export function formatPhoneNumber(phone: string): string {
@@ -20,12 +18,4 @@ export function getUserInitials({ name, email }: UserSummary): string | undefine
 
 export function formatProviders({ providers, isAnonymous }: UserSummary): string {
   return providers.join(', ') || (isAnonymous ? 'anonymous' : 'no provider');
-}
-
-export function getReferenceTableLabel({ schemaName, tableName }: UserReference): string {
-  return schemaName === 'public' ? tableName : `${schemaName}.${tableName}`;
-}
-
-export function formatReferenceCount({ rowCount }: UserReference): string {
-  return rowCount > MAX_REFERENCE_COUNT ? `${formatCount(MAX_REFERENCE_COUNT)}+ rows` : formatQuantity(rowCount, 'row');
 }

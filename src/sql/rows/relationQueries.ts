@@ -1,9 +1,11 @@
+import { buildDeleteActionExpression } from '../deleteAction';
 import { quoteIdentifier, quoteLiteral, quoteQualifiedName } from '../quoting';
 import type { SqlStatement, TableName } from '../statement';
 import { buildReadBatch } from './batches';
 import type { ColumnValues, Row } from './cells';
 import { getColumn, getRelatedValues, type Relation, type TableDefinition } from './tableDefinition';
 
+/** Counting stops one row above this. */
 export const MAX_REFERENCE_COUNT = 1000;
 const REFERENCE_TIMEOUT_MS = 5000;
 const MAX_LABEL_LENGTH = 80;
@@ -64,9 +66,10 @@ export function buildIndirectReferenceQuery(cascadedTables: TableName[]): SqlSta
         select conrelid from cascaded join pg_catalog.pg_constraint on confrelid = table_oid
         where confdeltype = 'c' and conparentid = 0
       )
-      select distinct nspname as "schemaName", relname as "tableName", confdeltype::text as "deleteAction"
+      select distinct nspname as "schemaName", relname as "tableName",
+        ${buildDeleteActionExpression('key')} as "deleteAction"
       from cascaded
-      join pg_catalog.pg_constraint on confrelid = table_oid and conparentid = 0
+      join pg_catalog.pg_constraint key on confrelid = table_oid and conparentid = 0
       join pg_catalog.pg_class class on class.oid = conrelid
       join pg_catalog.pg_namespace namespace on namespace.oid = relnamespace
       order by 1, 2, 3`,

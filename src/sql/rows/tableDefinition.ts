@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deleteActionSchema } from '../deleteAction';
 import { isManagedSchema } from '../managedSchemas';
 import type { TableName } from '../statement';
 import type { ColumnValues, Row } from './cells';
@@ -29,8 +30,12 @@ const KINDS_BY_TYPE_NAME = {
 type KnownTypeName = keyof typeof KINDS_BY_TYPE_NAME;
 export type ValueKind = (typeof KINDS_BY_TYPE_NAME)[KnownTypeName] | 'enum' | 'other';
 
-/** Password hashes, tokens and Vault values, in the platform's own schemas. */
-const SECRET_COLUMN_NAME = /password|token|secret|nonce|otp|hmac|raw_key|_hash$|code_challenge|^auth\w*_code$/;
+/**
+ * Password hashes, tokens and Vault values, in the platform's own schemas. The `parent` of a refresh token is
+ * another token, and the `headers` of queued HTTP requests hold API keys.
+ */
+const SECRET_COLUMN_NAME =
+  /passw(?:or)?d|token|^parent$|secret|nonce|otp|hmac|raw_key|_hash$|code_(?:challenge|verifier)|^auth\w*_code$|^headers$/;
 
 const columnSchema = z.object({
   name: z.string(),
@@ -61,9 +66,6 @@ const constraintSchema = z.object({
   definition: z.string(),
 });
 
-/** pg_constraint.confdeltype: no action, restrict, cascade, set null or set default. */
-export const deleteActionSchema = z.enum(['a', 'r', 'c', 'n', 'd']);
-
 /** A foreign key seen from one of its ends. `columnNames` are this table's; the other fields describe the other end. */
 const relationSchema = z.object({
   name: z.string(),
@@ -93,7 +95,6 @@ export const catalogTableSchema = z.object({
 type CatalogTable = z.infer<typeof catalogTableSchema>;
 export type CatalogColumn = z.infer<typeof columnSchema>;
 export type Relation = z.infer<typeof relationSchema>;
-export type DeleteAction = z.infer<typeof deleteActionSchema>;
 
 export interface Column extends CatalogColumn {
   /** Position in `TableDefinition.columns` and in a Row. */

@@ -1,3 +1,4 @@
+import { buildDeleteActionExpression } from '../deleteAction';
 import type { SqlStatement, TableName } from '../statement';
 
 function buildColumnNameList(tableOid: string, columnNumbers: string): string {
@@ -11,7 +12,7 @@ function buildColumnNameList(tableOid: string, columnNumbers: string): string {
 function buildRelationList(thisEnd: 'con' | 'conf', otherEnd: 'con' | 'conf'): string {
   return `
     select coalesce(json_agg(relation order by relation."tableName", relation.name), '[]') from (
-      select key.conname as name, key.confdeltype as "deleteAction",
+      select key.conname as name, ${buildDeleteActionExpression('key')} as "deleteAction",
         other_namespace.nspname as "schemaName", other.relname as "tableName",
         ${buildColumnNameList('class.oid', `key.${thisEnd}key`)} as "columnNames",
         ${buildColumnNameList('other.oid', `key.${otherEnd}key`)} as "otherColumnNames",

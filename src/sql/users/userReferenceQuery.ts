@@ -1,8 +1,7 @@
+import { buildDeleteActionExpression } from '../deleteAction';
 import { quoteIdentifier, quoteQualifiedName } from '../quoting';
+import { MAX_REFERENCE_COUNT } from '../rows/relationQueries';
 import type { SqlStatement, TableName } from '../statement';
-
-/** Counting stops one row above this. */
-export const MAX_REFERENCE_COUNT = 1000;
 
 interface ReferencingColumn extends TableName {
   columnName: string;
@@ -10,10 +9,7 @@ interface ReferencingColumn extends TableName {
   referencedColumnName: string;
 }
 
-/**
- * Lists the foreign keys to auth.users from outside the auth schema. Its unique keys have one column each.
- * SET NULL on a NOT NULL column fails, so it blocks a delete as RESTRICT does.
- */
+/** Lists the foreign keys to auth.users from outside the auth schema. Its unique keys have one column each. */
 export function buildUserForeignKeyQuery(): SqlStatement {
   return {
     query: `
@@ -21,11 +17,7 @@ export function buildUserForeignKeyQuery(): SqlStatement {
         class.relname as "tableName",
         attribute.attname as "columnName",
         referenced.attname as "referencedColumnName",
-        case
-          when foreign_key.confdeltype = 'c' then 'cascade'
-          when foreign_key.confdeltype = 'd' or (foreign_key.confdeltype = 'n' and not attribute.attnotnull) then 'unlink'
-          else 'block'
-        end as "deleteEffect"
+        ${buildDeleteActionExpression('foreign_key')} as "deleteAction"
       from pg_catalog.pg_constraint foreign_key
       join pg_catalog.pg_class class on class.oid = foreign_key.conrelid
       join pg_catalog.pg_namespace namespace on namespace.oid = class.relnamespace
@@ -40,7 +32,7 @@ export function buildUserForeignKeyQuery(): SqlStatement {
 }
 
 /** Returns one row for each of `columns`, in order, or no rows when the user does not exist. */
-export function buildReferenceCountQuery(userId: string, columns: ReferencingColumn[]): SqlStatement {
+export function buildUserReferenceCountQuery(userId: string, columns: ReferencingColumn[]): SqlStatement {
   const selects = columns.map(({ schemaName, tableName, columnName, referencedColumnName }, index) => {
     const referencedValue = `users.${quoteIdentifier(referencedColumnName)}`;
     // storage.objects.owner_id is text and has no foreign key.

@@ -1,9 +1,9 @@
 import { fetchDeleteEffects, fetchReferencedLabel } from '../../../api/rowRelations';
 import { RowWriteError } from '../../../api/rowWriteError';
 import { deleteRow, insertRow, RowConflictError, updateRow } from '../../../api/rowWrites';
+import { describeDeleteEffects } from '../../../format/deleteEffects';
 import type { ColumnValues } from '../../../sql/rows/cells';
 import { getPrimaryKey, type TableDefinition } from '../../../sql/rows/tableDefinition';
-import { buildDeleteMessage } from '../form/deleteMessage';
 import { createNewRowFields, getAssignments, invertChanges } from '../form/rowDraft';
 import { setUpTableFixture } from './tableFixture';
 
@@ -217,24 +217,29 @@ describe('relations', () => {
       create table contracts (author_id int references authors) partition by list (author_id);
       create table all_contracts partition of contracts default;
       create table quotes (author_id int references authors on delete set null);
-      insert into authors values (1, 'Selma Lagerlöf'), (9007199254740995, null);
+      create table awards (author_id int not null references authors on delete set null);
+      insert into authors values (1, 'Selma Lagerlöf'), (2, null), (9007199254740995, null); insert into awards values (2);
       insert into books values (1, 1), (2, 1); insert into contracts values (1); insert into quotes values (1)`),
   );
 
   async function loadDeleteMessage(id: string) {
     const table = await loadTable('authors');
-    return buildDeleteMessage(
+    return describeDeleteEffects(
       await fetchDeleteEffects(fixture.client, table, await loadRow(table, [['id', id]])),
       'public',
     );
   }
 
   it('tell the delete confirmation which tables block, cascade or lose their link', async () => {
-    expect((await loadDeleteMessage('1')).split('\n').slice(1)).toEqual([
+    expect((await loadDeleteMessage('1')).split('\n')).toEqual([
       'Blocks the delete: 1 row in contracts.',
       'Deleted too: 2 rows in books, any rows in chapters that point to a deleted row.',
       'Kept, with the link cleared: 1 row in quotes.',
     ]);
+  });
+
+  it('tell the delete confirmation that SET NULL on a NOT NULL column blocks', async () => {
+    expect(await loadDeleteMessage('2')).toBe('Blocks the delete: 1 row in awards.');
   });
 
   it('tell the delete confirmation when no row depends on this one', async () => {

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { fetchReferences } from '../../../api/rowRelations';
 import { Group } from '../../../components/Group';
 import { ListRow } from '../../../components/ListRow';
+import { formatReferenceCount } from '../../../format/deleteEffects';
 import { useProject } from '../../../hooks/useProject';
 import { useProjectQuery } from '../../../hooks/useProjectQuery';
 import { routes } from '../../../navigation/routes';
 import type { Row } from '../../../sql/rows/cells';
 import { formatTableName, getRelatedValues, type TableDefinition } from '../../../sql/rows/tableDefinition';
 import { getRowsKey } from '../tableQueries';
-import { formatReferenceCount } from './deleteMessage';
 
 /** The links show at once; their counts follow. */
 export function ReferencedBy({ table, row }: { table: TableDefinition; row: Row }): ReactElement | null {

@@ -1,12 +1,12 @@
 import { fetchDeleteEffects } from '../../../api/rowRelations';
 import { deleteRow } from '../../../api/rowWrites';
 import { UserFacingError } from '../../../api/userFacingError';
+import { describeDeleteEffects } from '../../../format/deleteEffects';
 import { useProject } from '../../../hooks/useProject';
 import { useWrite, type Write } from '../../../hooks/useWrite';
 import type { Row } from '../../../sql/rows/cells';
 import { buildDeleteSql } from '../../../sql/rows/rowStatements';
 import { formatTableName, getPrimaryKey, type TableDefinition } from '../../../sql/rows/tableDefinition';
-import { buildDeleteMessage } from './deleteMessage';
 
 export function useRowDelete(table: TableDefinition, onDeleted: () => void): Write<Row> {
   const { client } = useProject();
@@ -18,7 +18,7 @@ export function useRowDelete(table: TableDefinition, onDeleted: () => void): Wri
       return {
         title: 'Delete this row?',
         subject: formatTableName(table),
-        message: buildDeleteMessage(effects, table.schemaName),
+        message: `This happens at once on the live database.\n${describeDeleteEffects(effects, table.schemaName)}`,
         sql: `${buildDeleteSql(table, getPrimaryKey(table, row))};`,
         objectName: table.tableName,
         actionLabel: 'Delete row',

@@ -5,7 +5,7 @@ import { hasUnknownOutcome } from '../../../api/apiError';
 import * as authAdmin from '../../../api/authAdmin';
 import { fetchUser, fetchUserPage, fetchUserReferences } from '../../../api/users';
 import { throwAuthRefusal } from '../authRefusals';
-import { deleteUserOrExplain, describeUserDeletion } from '../userDeletion';
+import { deleteUserOrExplain, fetchUserDeletionMessage } from '../userDeletion';
 
 let project: TestProject;
 let userId: string;
@@ -18,6 +18,8 @@ beforeAll(async () => {
     create table notes (author_id uuid references auth.users on delete set null);
     create table visits (user_id uuid references auth.users on delete cascade, year int) partition by list (year);
     create table visits_2026 partition of visits default;
+    create table profiles (id uuid primary key references auth.users on delete cascade);
+    create table invoices (profile_id uuid references profiles on delete cascade);
     insert into storage.buckets (id, name) values ('files', 'files');`);
 });
 
@@ -188,12 +190,26 @@ describe('references', () => {
       insert into notes values ('${userId}');
       insert into storage.objects (bucket_id, name, owner_id) values ('files', 'a.png', '${userId}');`);
 
-    const description = describeUserDeletion(await fetchUserReferences(project.client, userId));
+    const message = await fetchUserDeletionMessage(project.client, userId);
 
-    expect(description.split('\n').slice(1)).toEqual([
-      'Deleted with it: visits (1,000+ rows).',
-      'Kept, but unlinked: notes (1 row).',
-      'Blocking the delete: storage.objects (1 row).',
+    expect(message.split('\n').slice(1)).toEqual([
+      'Blocks the delete: 1 row in storage.objects.',
+      'Deleted too: 1,000+ rows in visits.',
+      'Kept, with the link cleared: 1 row in notes.',
     ]);
+  });
+
+  it('names the tables that a delete reaches through another table', async () => {
+    await project.executeSql('insert into profiles values ($1)', [userId]);
+
+    expect(await fetchUserDeletionMessage(project.client, userId)).toContain(
+      'Deleted too: 1 row in profiles, any rows in invoices that point to a deleted row.',
+    );
+  });
+
+  it('says so when the effects of a delete could not be checked', async () => {
+    project.standIn.addFault({ path: '/database/query', effect: 'server_error' });
+
+    expect(await fetchUserDeletionMessage(project.client, userId)).toContain("Couldn't check which rows depend");
   });
 });

@@ -1,7 +1,7 @@
-import type { DeleteEffects } from '../../../api/rowRelations';
-import { formatCount, formatQuantity } from '../../../format/counts';
-import { MAX_REFERENCE_COUNT } from '../../../sql/rows/relationQueries';
-import { formatTableName, type DeleteAction } from '../../../sql/rows/tableDefinition';
+import type { DeleteAction, DeleteEffects } from '../sql/deleteAction';
+import { MAX_REFERENCE_COUNT } from '../sql/rows/relationQueries';
+import { formatTableName } from '../sql/rows/tableDefinition';
+import { formatCount, formatQuantity } from './counts';
 
 const EFFECTS: { label: string; actions: DeleteAction[] }[] = [
   { label: 'Blocks the delete', actions: ['a', 'r'] },
@@ -14,8 +14,8 @@ export function formatReferenceCount(rowCount: number): string {
   return rowCount > MAX_REFERENCE_COUNT ? `${formatCount(MAX_REFERENCE_COUNT)}+ rows` : formatQuantity(rowCount, 'row');
 }
 
-/** One line for each kind of effect on other tables. */
-export function buildDeleteMessage({ references, indirectReferences }: DeleteEffects, schemaName: string): string {
+/** One line for each kind of effect on other tables. Tables in `schemaName` are named without it. */
+export function describeDeleteEffects({ references, indirectReferences }: DeleteEffects, schemaName: string): string {
   const lines = EFFECTS.flatMap(({ label, actions }) => {
     const hasEffect = ({ deleteAction }: { deleteAction: DeleteAction }): boolean => actions.includes(deleteAction);
     const subjects = [
@@ -29,8 +29,5 @@ export function buildDeleteMessage({ references, indirectReferences }: DeleteEff
     ];
     return subjects.length > 0 ? [`${label}: ${subjects.join(', ')}.`] : [];
   });
-  return [
-    'This happens at once on the live database.',
-    ...(lines.length > 0 ? lines : ['No other rows point to it.']),
-  ].join('\n');
+  return lines.join('\n') || 'No other rows point to it.';
 }
