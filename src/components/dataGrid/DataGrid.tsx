@@ -60,6 +60,7 @@ export function DataGrid({
       horizontal
       testID="data-grid"
       bounces={false}
+      keyboardShouldPersistTaps="handled"
       scrollEventThrottle={1}
       onScroll={handleScroll}
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
@@ -79,6 +80,8 @@ export function DataGrid({
           )}
           refreshControl={refreshControl}
           nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom }}
         />
       </View>

@@ -56,8 +56,25 @@ function buildLikeCondition(column: Column, pattern: string): string {
   return `${buildTextExpression(column)} collate "default" ilike ${quoteLiteral(pattern)}`;
 }
 
+/** Compares the timestamp `operand` with all of the day `date`, as ranges that an index can serve. */
+function buildDayCondition(operand: string, operator: FilterOperator, date: string): string | undefined {
+  const start = `${quoteLiteral(date)}::date`;
+  const isInDay = `(${operand} >= ${start} and ${operand} < ${start} + 1)`;
+  const conditions: Partial<Record<FilterOperator, string>> = {
+    '=': isInDay,
+    '<>': `${isInDay} is not true`,
+    '>': `${operand} >= ${start} + 1`,
+    '<=': `${operand} < ${start} + 1`,
+  };
+  return conditions[operator];
+}
+
 function buildFilterCondition(column: Column, { operator, value }: RowFilter): string {
   const operand = buildComparableExpression(column);
+  const isWholeDay = column.kind === 'timestamp' && /^\d+-\d+-\d+$/.test(value);
+  const dayCondition = isWholeDay ? buildDayCondition(operand, operator, value) : undefined;
+  if (dayCondition) return dayCondition;
+
   switch (operator) {
     case 'is_null':
       return `${operand} is null`;
@@ -80,9 +97,11 @@ function buildFilterCondition(column: Column, { operator, value }: RowFilter): s
 }
 
 function buildSearchCondition(table: TableDefinition, searchText: string): string {
+  // iOS types an apostrophe as U+2019, in the search field and in the app that stored the text.
+  const spellings = [...new Set([searchText, searchText.replaceAll('’', "'"), searchText.replaceAll("'", '’')])];
   const conditions = table.columns
     .filter(({ kind, scalarTypeName }) => kind !== 'boolean' && scalarTypeName !== 'bytea')
-    .map((column) => buildLikeCondition(column, buildContainsPattern(searchText)));
+    .flatMap((column) => spellings.map((text) => buildLikeCondition(column, buildContainsPattern(text))));
   return `(${conditions.join(' or ') || 'false'})`;
 }
 

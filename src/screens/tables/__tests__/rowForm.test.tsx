@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   confirmAction,
@@ -9,12 +9,16 @@ import {
   renderApp,
   typeText,
 } from '../../../../test/renderApp';
-import { setPreference } from '../../../state/preferences';
+import { getQueryClient } from '../../../state/queryClient';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-function getRowUrl(tableName: string, id: string) {
-  const params = new URLSearchParams({ schemaName: 'public', tableName, equals: JSON.stringify([['id', id]]) });
+function getRowUrl(tableName: string, value: string, columnName = 'id') {
+  const params = new URLSearchParams({
+    schemaName: 'public',
+    tableName,
+    equals: JSON.stringify([[columnName, value]]),
+  });
   return getProjectUrl(`table/row?${params}`);
 }
 
@@ -102,6 +106,53 @@ describe('the row form', () => {
     expect(screen.queryByText(/must meet the rule/)).toBeNull();
   });
 
+  it('names only the fields that are still invalid', async () => {
+    await renderApp({ url: orderUrl });
+    await typeText('total', 'x');
+    await typeText('placed_at', 'x');
+    await pressLabel('Save 2 changes');
+    await screen.findByText('Check total, placed_at.');
+
+    await typeText('total', '5');
+
+    expect(await screen.findByText('Check placed_at.')).toBeOnTheScreen();
+  });
+
+  it('does not take its own save for a conflict with what was typed meanwhile', async () => {
+    const app = await renderApp({ url: orderUrl });
+    await screen.findByText('Mara Lindqvist');
+    app.standIn.addFault({ path: '/database/query', count: 1, effect: { delayMs: 300 } });
+    await saveNote('First');
+    await waitFor(() => expect(getWriteRequests(app)).toHaveLength(1));
+    await typeText('note', 'Second');
+    await waitFor(() => expect(screen.getByLabelText('Save 1 change')).not.toBeBusy());
+
+    await pressLabel('Save 1 change');
+
+    expect(await screen.findByText('note: First → Second')).toBeOnTheScreen();
+  });
+
+  it('stays on its row when the unique value that opened it passes to another row', async () => {
+    const app = await renderApp({ url: getRowUrl('customers', 'mara@example.com', 'email') });
+    await screen.findByText('Mara Lindqvist');
+    await waitFor(() => expect(getQueryClient(app.services).isFetching()).toBe(0));
+
+    await app.executeSql(`
+      update customers set email = 'moved@example.com' where email = 'mara@example.com';
+      update customers set email = 'mara@example.com' where id = (select min(id) from customers)`);
+    await act(() => getQueryClient(app.services).invalidateQueries());
+
+    await waitFor(() => expect(screen.getByLabelText('email').props.value).toBe('moved@example.com'));
+  });
+
+  it('opens a foreign key to auth.users as that user', async () => {
+    await renderApp({ url: getRowUrl('customers', 'mara@example.com', 'email') });
+
+    await pressLabel('Open mara@example.com in users');
+
+    expect(await screen.findByText('Send recovery link')).toBeOnTheScreen();
+  });
+
   it('re-renders only the field that is typed in', async () => {
     await renderApp({ url: orderUrl });
     await screen.findByText('Mara Lindqvist');
@@ -157,17 +208,19 @@ describe('the row form', () => {
 
     await pressLabel('Insert');
 
-    await screen.findByText('Row 3001');
+    await screen.findByText('Order 3001');
     expect(
       await app.executeSql('select distinct customer_id, total, placed_at from orders where id >= 3000'),
     ).toHaveLength(1);
   });
 
-  it("sends no write while the project's read-only switch is on", async () => {
-    const app = await renderApp({ url: orderUrl });
-    await screen.findByLabelText('note');
-    await setPreference(app.services, 'readOnlyProjectRefs', [PROJECT_REFS.storefront]);
-    await screen.findByText('Read-only mode');
+  it('sends no write once read-only mode is turned on in the project menu', async () => {
+    const app = await renderApp({ url: getProjectUrl('database') });
+    await pressLabel(/^Project menu/);
+    fireEvent(await screen.findByLabelText('Read-only mode'), 'valueChange', true);
+    await pressLabel('Close');
+    await pressText('orders');
+    await pressText('3000');
 
     await saveNote('Blocked');
     await pressLabel('Row actions');

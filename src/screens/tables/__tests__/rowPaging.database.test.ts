@@ -124,6 +124,7 @@ describe('quick search', () => {
     ['MARA', ['1']],
     ['_', ['2']],
     ["'", ['3']],
+    ['O’Neil', ['3']],
     ['4312', ['3']],
   ])('finds %j literally, in any column and letter case', async (searchText, expectedIds) => {
     const view = await createTable(
@@ -132,6 +133,27 @@ describe('quick search', () => {
     );
 
     expect((await loadPage(view, { searchText })).rows.map(([id]) => id)).toEqual(expectedIds);
+  });
+});
+
+describe('a date without a time in a timestamp filter', () => {
+  it.each([
+    ['=', ['2', '3']],
+    ['<>', ['1', '4', '5']],
+    ['<', ['1']],
+    ['<=', ['1', '2', '3']],
+    ['>', ['4']],
+    ['>=', ['2', '3', '4']],
+  ] as const)('stands for the whole day with %s', async (operator, expectedIds) => {
+    const view = await createTable(
+      'events',
+      `create or replace view events (id, time) as values (1, '2026-05-31 23:59'::timestamptz), (2, '2026-06-01 00:00'),
+        (3, '2026-06-01 23:59:59.999999'), (4, '2026-06-02 00:00'), (5, null)`,
+    );
+
+    const { rows } = await loadPage(view, { filters: [{ columnName: 'time', operator, value: '2026-06-01' }] });
+
+    expect(rows.map(([id]) => id)).toEqual(expectedIds);
   });
 });
 
@@ -227,6 +249,7 @@ describe('kinds of relations', () => {
 
   it.each([
     ['auth', 'users', /encrypted_password|_token/],
+    ['auth', 'refresh_tokens', /"(token|parent)"/],
     ['vault', 'decrypted_secrets', /"(decrypted_)?secret"/],
   ])('secret columns of %s.%s are neither selected nor searched', async (schemaName, tableName, secretPattern) => {
     const table = await loadTable(tableName, schemaName);

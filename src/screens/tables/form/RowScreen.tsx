@@ -24,8 +24,9 @@ function RowLoader(props: { table: TableDefinition; equals: ColumnValues }): Rea
   const isOffline = useIsOffline();
   // Once a row is shown, its definition stays and so does the editor, whatever a refetch brings: it may hold input.
   const [shown, setShown] = useState<{ table: TableDefinition; row: Row } | null>(null);
-  const [equals, setEquals] = useState(props.equals);
   const table = shown?.table ?? props.table;
+  // The unique value that opened the row can pass to another row, and a save can change the primary key.
+  const equals = shown && table.keyColumns.length > 0 ? getPrimaryKey(table, shown.row) : props.equals;
   const rowQuery = useProjectQuery(
     getRowsKey(table, 'row', equals),
     (client, signal) => fetchRow(client, table, equals, { signal }),
@@ -38,12 +39,6 @@ function RowLoader(props: { table: TableDefinition; equals: ColumnValues }): Rea
     setShown({ table, row: rowQuery.data });
   }
 
-  function showStoredRow(row: Row): void {
-    setShown({ table, row });
-    // The update may have changed the key.
-    setEquals(getPrimaryKey(table, row));
-  }
-
   if (!shown) return <RowPlaceholder title="Row" table={table} rowQuery={rowQuery} />;
   return (
     <RowEditor
@@ -51,7 +46,7 @@ function RowLoader(props: { table: TableDefinition; equals: ColumnValues }): Rea
       row={shown.row}
       isGone={rowQuery.data === null}
       refreshError={isOffline ? null : rowQuery.error}
-      onStored={showStoredRow}
+      onStored={(row) => setShown({ table, row })}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { isFieldError } from '../../../api/rowWriteError';
 import type { Row } from '../../../sql/rows/cells';
-import { createFieldDraft, type FieldDraft, type RowDraft } from './rowDraft';
+import { createFieldDraft, hasSameInput, isEdited, type FieldDraft, type RowDraft } from './rowDraft';
 
 export type RowForm = UseFormReturn<RowDraft>;
 
@@ -21,6 +21,21 @@ export function loadRow(form: RowForm, row: Row, shouldReplace: (draft: FieldDra
     if (!shouldReplace(draft, index)) return;
     form.setValue(`fields.${index}`, createFieldDraft(row[index] ?? null));
     form.clearErrors(`fields.${index}`);
+  });
+}
+
+/** Shows `storedRow` after a save of `submittedFields`, and keeps what was typed while the request was in flight. */
+export function loadStoredRow(form: RowForm, storedRow: Row, submittedFields: FieldDraft[]): void {
+  const isRetyped = (draft: FieldDraft, index: number): boolean =>
+    !hasSameInput(draft, submittedFields[index] ?? draft);
+  const fields = getFields(form);
+  loadRow(form, storedRow, (draft, index) => !isRetyped(draft, index));
+
+  fields.forEach((draft, index) => {
+    const wasSaved = isEdited(submittedFields[index] ?? draft);
+    // With its old cell, the field's next save would conflict with this one.
+    if (wasSaved && isRetyped(draft, index))
+      form.setValue(`fields.${index}`, { ...draft, cell: storedRow[index] ?? null });
   });
 }
 

@@ -7,8 +7,8 @@ import { isPreview, type Row } from '../../../sql/rows/cells';
 import type { ColumnChange } from '../../../sql/rows/rowStatements';
 import { getPrimaryKey, type TableDefinition } from '../../../sql/rows/tableDefinition';
 import { useTableRefresh } from '../tableQueries';
-import { getChanges, getLoadedRow, hasSameInput, invertChanges } from './rowDraft';
-import { getFields, loadRow, showWriteError, type RowForm } from './rowForm';
+import { getChanges, getLoadedRow, invertChanges } from './rowDraft';
+import { getFields, loadRow, loadStoredRow, showWriteError, type RowForm } from './rowForm';
 
 export interface SavedUpdate {
   changes: ColumnChange[];
@@ -36,8 +36,7 @@ export function useRowUpdate(table: TableDefinition, form: RowForm, onStored: (r
     async execute({ changes, isUndo }: Omit<SavedUpdate, 'storedRow'>) {
       const submittedFields = getFields(form);
       const storedRow = await updateRow(client, table, getPrimaryKey(table, getLoadedRow(submittedFields)), changes);
-      // What was typed while the request was in flight stays in its field.
-      loadRow(form, storedRow, (draft, index) => hasSameInput(draft, submittedFields[index] ?? draft));
+      loadStoredRow(form, storedRow, submittedFields);
       setSaved({ changes, storedRow, isUndo });
       onStored(storedRow);
     },
