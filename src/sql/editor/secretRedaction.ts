@@ -8,8 +8,8 @@ const STRING_REPLACEMENT = `'${SECRET_PLACEHOLDER}'`;
 const COMMENT_REPLACEMENT = '/* secret removed */';
 
 /** Text without a match holds no secret, which spares most keystrokes a scan. */
-const SECRET_INDICATOR = /passw|pwd|secret|crypt|:\/\/|sbp_/i;
-const PASSWORD_NAME = /passw(?:or)?d$|^pwd$|^decrypted_secret$/i;
+const SECRET_INDICATOR = /passw|pwd|secret|crypt|:\/\/|sbp_|eyJ|\b(?:role|user)\s/i;
+const PASSWORD_NAME = /passw(?:or)?d$|^pwd$|(?:decrypted|jwt|client)_secret$|secret_access_key$/i;
 const PASSWORD_FUNCTIONS = ['crypt', 'pgp_sym_encrypt', 'pgp_sym_decrypt'];
 /** The position of `new_secret` among the parameters of each Vault function. */
 const VAULT_VALUE_INDEXES = new Map([
@@ -17,8 +17,9 @@ const VAULT_VALUE_INDEXES = new Map([
   ['update_secret', 1],
 ]);
 const VALUE_TERMINATORS = [',', 'from', 'where', 'and', 'or', 'valid', 'returning', 'order', 'group'];
-/** A connection string, a JSON member or a platform key. */
-const INLINE_SECRET = /password"?\s*(?:=|:(?!=))\s*[^\s'%$]|:\/\/[^\s:@/]+:[^\s@/]+@|\bsb(?:_secret|p)_\w{8}/i;
+/** A connection string, a JSON member, a platform key or a JWT, such as a legacy service role key. */
+const INLINE_SECRET =
+  /password"?\s*(?:=|:(?!=))\s*[^\s'%$]|:\/\/[^\s:@/]+:[^\s@/]+@|\bsb(?:_secret|p)_\w{8}|\beyJ[\w-]{8,200}\.eyJ/i;
 /** SQL that sets a secret, inside a string or a comment. */
 const NESTED_SECRET =
   /password"?\s*(?:=\s*)?(?:e?'\S|\$\w*\$)|(?:create_secret|update_secret|\bcrypt)"?\s*\([^)]*['$]/i;
@@ -95,15 +96,26 @@ function hasComputedSecret(tokens: SyntaxToken[]): boolean {
   );
 }
 
+function isRoleStatement(tokens: SyntaxToken[]): boolean {
+  return hasKeyword(tokens.slice(0, 1), 'create', 'alter') && hasKeyword(tokens.slice(1, 2), 'role', 'user');
+}
+
+/** Outside VALID UNTIL and SET, the only string of a role statement is a password, however its keyword is misspelled. */
+function findRoleStrings(tokens: SyntaxToken[]): Redaction[] {
+  if (!isRoleStatement(tokens) || hasKeyword(tokens, 'set')) return [];
+  return redactStrings(tokens.filter((token, index) => token.depth === 0 && tokens[index - 1]?.keyword !== 'until'));
+}
+
 function findPasswords(tokens: SyntaxToken[]): Redaction[] {
   const names = tokens.map((token) => (isNameToken(token) ? getIdentifierName(token) : ''));
-  const isRoleStatement =
-    hasKeyword(tokens.slice(0, 1), 'create', 'alter') && hasKeyword(tokens.slice(1, 2), 'role', 'user');
-  const isInsert = hasKeyword(tokens, 'insert');
+  // INSERT and `set (a, b) = (...)` list their values apart from their columns.
+  const hasColumnList =
+    hasKeyword(tokens, 'insert') ||
+    tokens.some(({ keyword }, index) => keyword === 'set' && tokens[index + 1]?.keyword === '(');
   const isVaultWrite =
     hasKeyword(tokens, 'insert', 'update') &&
     names.some((name, index) => name === 'vault' && names[index + 2] === 'secrets');
-  if (isVaultWrite || (isInsert && names.some((name) => PASSWORD_NAME.test(name)))) return redactStrings(tokens);
+  if (isVaultWrite || (hasColumnList && names.some((name) => PASSWORD_NAME.test(name)))) return redactStrings(tokens);
 
   return tokens.flatMap((token, index) => {
     const name = names[index] ?? '';
@@ -117,7 +129,7 @@ function findPasswords(tokens: SyntaxToken[]): Redaction[] {
     // A string such as 'password' is a key, as in json_build_object, when a comma and its value follow.
     if (isStringToken(token) && (nextToken?.keyword !== ',' || /\s/.test(token.text))) return [];
     const value = readUntil(tokens, index + (isStringToken(token) ? 2 : 1), token.depth, VALUE_TERMINATORS);
-    const isMalformed = isRoleStatement && !isStringToken(nextToken) && nextToken?.keyword !== 'null';
+    const isMalformed = isRoleStatement(tokens) && !isStringToken(nextToken) && nextToken?.keyword !== 'null';
     return isMalformed || (value[0]?.keyword === '=' && isMistypedLiteral(value[1]))
       ? redactTokens(value.slice(value[0]?.keyword === '=' ? 1 : 0))
       : redactStrings(value);
@@ -152,6 +164,7 @@ function findSecrets(sql: string, isNested: boolean): Redaction[] {
   return [
     ...embeddedSecrets,
     ...statements.flatMap(findPasswords),
+    ...statements.flatMap(findRoleStrings),
     ...statements.flatMap(listVaultValues).filter(isLiteralValue).flatMap(redactTokens),
     ...(statements.some(hasComputedSecret) ? statements.flatMap(redactStrings) : []),
   ];
