@@ -34,6 +34,7 @@ describe('getConfirmationLevel', () => {
     'create function begin(atomic int) returns int return 1; drop table t',
     'select 1 as begin, 2 as atomic; drop table t',
     'create function f() returns void language sql as $$ drop table t $$; select f()',
+    'create function f() returns void language sql as $$ drop table t $$; create function g() returns void return f(); select g()',
     "create procedure p() language sql as 'truncate t'; call p()",
     "drop table t; select 'open",
   ])('always asks for %j', (sql) => {

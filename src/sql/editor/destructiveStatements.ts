@@ -79,11 +79,12 @@ function doesBodyDrop(tokens: SyntaxToken[]): boolean {
 }
 
 /** The effect of calling the routine that `tokens` define. */
-function findRoutineEffect(tokens: SyntaxToken[]): DestructiveEffect | null {
+function findRoutineEffect(tokens: SyntaxToken[], routines: Map<string, DestructiveEffect>): DestructiveEffect | null {
   if (doesBodyDrop(tokens)) return 'drop';
   // The tokens of a BEGIN ATOMIC body are part of the definition itself.
   const codeTokens = tokens.concat(readBodyTokens(tokens));
-  return hasKeyword(codeTokens, 'delete', 'update', 'alter', 'execute', 'call') ? 'opaque' : null;
+  const ownEffect = hasKeyword(codeTokens, 'delete', 'update', 'alter', 'execute', 'call') ? 'opaque' : null;
+  return findCallEffect(codeTokens, routines) ?? ownEffect;
 }
 
 function getRoutineName(tokens: SyntaxToken[]): string {
@@ -138,7 +139,7 @@ export function findDestructiveStatements(sql: string): DestructiveStatement[] {
   const routines = new Map<string, DestructiveEffect>();
 
   for (const { tokens, start, end } of iterateStatements(sql)) {
-    const routineEffect = isRoutineDefinition(tokens) ? findRoutineEffect(tokens) : null;
+    const routineEffect = isRoutineDefinition(tokens) ? findRoutineEffect(tokens, routines) : null;
     if (routineEffect && routines.get(getRoutineName(tokens)) !== 'drop') {
       routines.set(getRoutineName(tokens), routineEffect);
     }
