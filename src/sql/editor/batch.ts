@@ -1,5 +1,12 @@
 import { buildResultWrapper, type Insertion } from './resultWrapper';
-import { getCommand, getStatementKind, isWellFormed, mustRunAlone, parseExplain } from './statementKinds';
+import {
+  getCommand,
+  getMainCommand,
+  getStatementKind,
+  isWellFormed,
+  mustRunAlone,
+  parseExplain,
+} from './statementKinds';
 import { splitStatements, type ParsedStatement } from './statementSplitting';
 import { getTransactionBoundary, getTransactionOutcome, type TransactionOutcome } from './transactions';
 
@@ -26,6 +33,7 @@ export interface Batch {
   /** Not counting BEGIN, COMMIT and ROLLBACK. */
   statementCount: number;
   isModification: boolean;
+  isMerge: boolean;
   isPlainExplain: boolean;
   transactionOutcome: TransactionOutcome;
   /** True when a failure or cancellation can leave part of the batch committed. */
@@ -73,6 +81,7 @@ export function buildBatch(sql: string, { marker, timeoutMs, isWrapperAllowed }:
     responseShape,
     statementCount: workStatements.length,
     isModification: kind === 'modification' || kind === 'returning',
+    isMerge: lastStatement !== undefined && getMainCommand(lastStatement) === 'merge',
     isPlainExplain: statements.every(
       (statement) => getCommand(statement) === 'explain' && !parseExplain(statement.tokens).isAnalyze,
     ),

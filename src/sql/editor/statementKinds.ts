@@ -25,6 +25,11 @@ export function findMainIndex(tokens: SyntaxToken[]): number {
   });
 }
 
+/** The command after a leading WITH clause. */
+export function getMainCommand({ tokens }: ParsedStatement): string {
+  return tokens[findMainIndex(tokens)]?.keyword ?? '';
+}
+
 /** False for a statement with an open quote or unbalanced parentheses. Text appended to it could change its meaning. */
 export function isWellFormed({ tokens }: ParsedStatement): boolean {
   const lastToken = tokens.at(-1);
@@ -35,13 +40,12 @@ export function isWellFormed({ tokens }: ParsedStatement): boolean {
 /** `query` and `returning` produce rows and may be nested in a WITH clause; `modification` has no RETURNING. */
 export type StatementKind = 'query' | 'returning' | 'modification' | 'utility';
 
-export function getStatementKind({ tokens }: ParsedStatement): StatementKind {
-  const command = tokens[findMainIndex(tokens)]?.keyword ?? '';
+export function getStatementKind(statement: ParsedStatement): StatementKind {
+  const { tokens } = statement;
+  const command = getMainCommand(statement);
   if (QUERY_COMMANDS.includes(command)) return isSelectInto(tokens) ? 'utility' : 'query';
   if (!MODIFYING_COMMANDS.includes(command)) return 'utility';
-  if (hasTopLevelKeyword(tokens, 'returning')) return 'returning';
-  // MERGE has no RETURNING clause before PostgreSQL 17.
-  return command === 'merge' ? 'utility' : 'modification';
+  return hasTopLevelKeyword(tokens, 'returning') ? 'returning' : 'modification';
 }
 
 function isSelectInto(tokens: SyntaxToken[]): boolean {

@@ -11,6 +11,8 @@ import { classifyFailure } from '../execution/runFailure';
 import { CANCEL_TIMEOUT_MS, runSql, type RunRequest, type SqlRun } from '../execution/runSql';
 import { formatRunSummary } from '../results/resultSummary';
 
+const MERGE =
+  'with s (id) as (values (1), (2)) merge into t using s on t.id = s.id when matched then update set n = n + 1';
 const SLOW_UPDATE = 'update t set n = 1 where id = 1 and pg_sleep(30) is not null';
 
 let project: TestProject;
@@ -138,7 +140,6 @@ describe('results', () => {
     'vacuum t',
     'create index concurrently t_n on t (n)',
     'do $$ begin commit; end $$',
-    'merge into t using (select 1 as id) s on t.id = s.id when matched then update set n = 1',
     ...STARTER_SNIPPETS.map(({ sql }) => sql),
   ])('runs %j', async (sql) => {
     expect(await startRun(sql)).toMatchObject({ status: 'succeeded' });
@@ -155,6 +156,18 @@ describe('results', () => {
     ['delete from t where false', 0],
   ])('counts the rows changed by %j', async (sql, rowCount) => {
     expect(await fetchResult(sql)).toEqual({ type: 'count', rowCount });
+  });
+
+  it('applies a MERGE exactly once', async () => {
+    await runToSuccess(MERGE);
+
+    expect(await fetchTotal()).toBe(2);
+  });
+
+  it('counts the rows changed by a MERGE from PostgreSQL 17', async () => {
+    const [{ version }] = await project.executeSql("select current_setting('server_version_num')::int as version");
+
+    expect(await fetchResult(MERGE)).toEqual(version >= 170_000 ? { type: 'count', rowCount: 2 } : { type: 'empty' });
   });
 
   it('changes a table with a rule exactly once', async () => {
@@ -181,6 +194,15 @@ describe('results', () => {
 
     expect([formatRunSummary(run), await fetchTotal()]).toEqual([expect.stringMatching(/^Rolled back/), 0]);
   });
+
+  it.each(['', '; rollback'])(
+    'does not report a committed part as rolled back when the batch ends with %j',
+    async (ending) => {
+      const run = await runToSuccess(`update t set n = 1 where id = 1; commit; begin; update t set n = 5${ending}`);
+
+      expect([formatRunSummary(run), await fetchTotal()]).toEqual([expect.stringMatching(/^Partly rolled back/), 1]);
+    },
+  );
 });
 
 describe('the row cap', () => {
@@ -296,6 +318,12 @@ describe('the history entry', () => {
 
     expect(entry.error).toMatch(/\(\w{5}\)$/);
     expect(`${entry.sql} ${entry.error}`).not.toContain('2345');
+  });
+
+  it('does not count rows that were rolled back', async () => {
+    const sql = 'begin; update t set n = 1; rollback';
+
+    expect(createHistoryEntry(sql, await startRun(sql))).toMatchObject({ rowCount: null, error: 'Rolled back' });
   });
 
   it('keeps a message that quotes only the SQL', async () => {

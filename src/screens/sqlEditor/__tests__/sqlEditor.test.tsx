@@ -15,7 +15,8 @@ import { setPreference, setProjectReadOnly } from '../../../state/preferences';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-const url = getProjectUrl('sql');
+// The empty project's database is the cheapest to copy.
+const url = getProjectUrl('sql', PROJECT_REFS.sandbox);
 const SECRET_SQL = "select vault.create_secret('hunter2', 'test_key')";
 
 async function openEditor() {
@@ -47,7 +48,7 @@ const getSentBatches = ({ standIn }: App) =>
 
 describe('running SQL', () => {
   it('acceptance check 5: the SQL editor opens the Paywall for a free user', async () => {
-    await renderApp({ url: getProjectUrl('database') });
+    await renderApp({ url: getProjectUrl('database', PROJECT_REFS.sandbox) });
 
     await pressText('SQL editor');
 
@@ -120,7 +121,7 @@ describe('running SQL', () => {
 
   it('sends the read-only flag while the switch is on', async () => {
     const app = await openEditor();
-    await act(() => setProjectReadOnly(app.services, PROJECT_REFS.storefront, true));
+    await act(() => setProjectReadOnly(app.services, PROJECT_REFS.sandbox, true));
 
     await runSql('create table notes (body text)');
 

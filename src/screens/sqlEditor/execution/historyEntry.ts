@@ -2,6 +2,7 @@ import type { SqlErrorFields } from '../../../api/apiError';
 import { describeError } from '../../../components/errorDescription';
 import type { HistoryEntry } from '../../../persistence/queryHistory';
 import { redactSecrets } from '../../../sql/editor/secretRedaction';
+import { getRollbackLabel } from '../results/resultSummary';
 import { classifyFailure } from './runFailure';
 import type { FailedRun, SqlRun } from './runSql';
 
@@ -32,7 +33,10 @@ function getStorableError(run: FailedRun, sql: string, isRedacted: boolean): str
 
 function getOutcome(run: SqlRun, sql: string, isRedacted: boolean): Pick<HistoryEntry, 'rowCount' | 'error'> {
   if (run.status === 'failed') return { rowCount: null, error: getStorableError(run, sql, isRedacted) };
-  if (run.batch.transactionOutcome === 'left_open') return { rowCount: null, error: 'Rolled back: no COMMIT' };
+  const { transactionOutcome, isModification } = run.batch;
+  const rollbackLabel = getRollbackLabel(run.batch);
+  if (transactionOutcome === 'left_open') return { rowCount: null, error: `${rollbackLabel}: no COMMIT` };
+  if (transactionOutcome === 'rolled_back' && isModification) return { rowCount: null, error: rollbackLabel };
   return { rowCount: 'rowCount' in run.result ? run.result.rowCount : null, error: null };
 }
 

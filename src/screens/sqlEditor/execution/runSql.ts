@@ -11,6 +11,8 @@ import { parseBatchResult, responseRowSchema, type BatchResult } from './batchRe
 export const CANCEL_TIMEOUT_MS = 8000;
 const CANCEL_INTERVAL_MS = 1500;
 const WRAPPER_REFUSAL = /\brules?\b|\bRETURNING\b/i;
+const FEATURE_NOT_SUPPORTED = '0A000';
+const SYNTAX_ERROR = '42601';
 
 export type StopReason = 'cancelled' | 'timeout';
 
@@ -36,12 +38,14 @@ export type FailedRun = RunFacts & { status: 'failed'; error: Error };
 export type SqlRun = SucceededRun | FailedRun;
 
 /**
- * Tables with rules and some foreign tables refuse the wrapper that counts rows. PostgreSQL reports that before it
- * executes the statement (an error from a running trigger has a context), so sending it unwrapped repeats nothing.
+ * Tables with rules, some foreign tables and MERGE before PostgreSQL 17 refuse the wrapper that counts rows. PostgreSQL
+ * reports that before it executes the statement (an error from a running trigger has a context), so sending it unwrapped
+ * repeats nothing.
  */
 function isWrapperRefusal(batch: Batch, error: unknown): boolean {
   const sqlError = isApiError(error, 'sql') ? error.details.sqlError : undefined;
-  if (sqlError?.sqlState !== '0A000' || sqlError.context !== undefined) return false;
+  const refusalSqlState = batch.isMerge ? SYNTAX_ERROR : FEATURE_NOT_SUPPORTED;
+  if (sqlError?.sqlState !== refusalSqlState || sqlError.context !== undefined) return false;
   const isOnlyStatement = batch.statementCount === 1 && batch.isModification;
   return isOnlyStatement && batch.responseShape !== 'raw' && WRAPPER_REFUSAL.test(sqlError.message);
 }

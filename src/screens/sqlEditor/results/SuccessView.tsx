@@ -23,6 +23,10 @@ function ResultBody({ run: { batch, result } }: { run: SucceededRun }): ReactEle
 
   function renderContent(): ReactElement {
     if (result.type === 'text') return <CodeBox language="text" code={result.text} copyLabel="Copy plan" />;
+    if (batch.transactionOutcome === 'rolled_back' && batch.mayCommitPartially) {
+      const message = 'Everything up to the last COMMIT was saved. ROLLBACK undid the rest.';
+      return <EmptyState icon="arrow-undo-outline" title="Partly saved" message={message} />;
+    }
     if (batch.transactionOutcome === 'rolled_back') {
       const message =
         result.type === 'count'

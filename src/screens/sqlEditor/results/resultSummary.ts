@@ -1,13 +1,18 @@
 import type { BannerProps } from '../../../components/Banner';
 import { formatCount, formatQuantity } from '../../../format/counts';
 import { formatDuration } from '../../../format/dates';
+import type { Batch } from '../../../sql/editor/batch';
 import { MAX_ROW_COUNT } from '../../../sql/editor/resultWrapper';
 import type { RowsResult } from '../execution/batchResult';
 import type { SucceededRun } from '../execution/runSql';
 
+export function getRollbackLabel({ mayCommitPartially }: Batch): string {
+  return mayCommitPartially ? 'Partly rolled back' : 'Rolled back';
+}
+
 function describeResult({ batch, result }: SucceededRun): string {
   if (batch.transactionOutcome !== 'committed' && (batch.isModification || result.type === 'empty'))
-    return 'Rolled back';
+    return getRollbackLabel(batch);
   if (result.type === 'plan' || result.type === 'text') return 'Query plan';
   if (result.type === 'empty')
     return batch.statementCount > 1 ? formatQuantity(batch.statementCount, 'statement') : 'Done';
@@ -34,8 +39,10 @@ export function getRunNotices({ batch, result, stopReason }: SucceededRun): Bann
   const notices: (BannerProps | null | false)[] = [
     batch.transactionOutcome === 'left_open' && {
       icon: 'arrow-undo-outline',
-      title: 'Not saved',
-      message: 'The transaction has no COMMIT, so it was rolled back. Each run uses a new connection.',
+      title: batch.mayCommitPartially ? 'Partly saved' : 'Not saved',
+      message: batch.mayCommitPartially
+        ? 'Everything up to the last COMMIT was saved. The rest has no COMMIT, so it was rolled back.'
+        : 'The transaction has no COMMIT, so it was rolled back. Each run uses a new connection.',
     },
     stopReason !== null && {
       icon: 'flag-outline',
