@@ -39,8 +39,8 @@ export function DdlForm<Values extends FieldValues, Output>({
   children,
 }: DdlFormProps<Values, Output>): ReactElement {
   const { client } = useProject();
-  const { dirtyFields, errors } = useFormState({ control: form.control });
-  const guard = useUnsavedChangesGuard(Object.keys(dirtyFields).length > 0);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const guard = useUnsavedChangesGuard(isDirty);
   const write = useWrite({
     execute: (statement: SqlStatement) => (execute ? execute(statement) : executeDdl(client, statement)),
     invalidates: [['catalog']],

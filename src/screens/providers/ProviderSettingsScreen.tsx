@@ -53,7 +53,7 @@ function SettingsEditor({ page, config }: SettingsEditorProps): ReactElement {
     values: getInitialValues(page, config),
     resetOptions: { keepDirtyValues: true },
   });
-  const guard = useUnsavedChangesGuard(Object.keys(formState.dirtyFields).length > 0);
+  const guard = useUnsavedChangesGuard(formState.isDirty);
   const write = useWrite({
     execute: (values: SettingValues) => updateAuthConfig(client, buildConfigPatch(page, config, values)),
     invalidates: [AUTH_CONFIG_KEY],

@@ -18,9 +18,12 @@ interface SettingProps {
   setting: Setting;
 }
 
-function getKeyboardType(setting: Setting): KeyboardTypeOptions {
-  if (setting.kind === 'integer') return 'number-pad';
-  return setting.kind === 'text' && setting.format ? KEYBOARD_TYPES[setting.format] : 'default';
+/** Without a `keyboardType` the input uses the code keyboard, on which iOS does not turn `--` into a dash. */
+function getKeyboardProps(setting: Setting): { keyboardType?: KeyboardTypeOptions } {
+  if (setting.kind === 'integer') return { keyboardType: 'number-pad' };
+  if (setting.kind !== 'text') return {};
+  if (setting.isDisplayName) return { keyboardType: 'default' };
+  return setting.format ? { keyboardType: KEYBOARD_TYPES[setting.format] } : {};
 }
 
 function SettingSwitch({ control, setting }: SettingProps): ReactElement {
@@ -55,8 +58,8 @@ function SettingInput({ control, setting, isStored }: SettingProps & { isStored:
       onChangeText={onChange}
       onBlur={onBlur}
       multiline={setting.kind === 'list'}
-      keyboardType={getKeyboardType(setting)}
       borderColor={isDirty ? 'warning' : undefined}
+      {...getKeyboardProps(setting)}
       {...secretProps}
     />
   );

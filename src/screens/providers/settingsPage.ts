@@ -15,6 +15,8 @@ interface TextSetting extends BaseSetting {
   kind: 'text';
   format?: 'url' | 'email' | 'host' | 'port';
   isRequired?: boolean;
+  /** Takes any script, so it needs the user's own keyboard. */
+  isDisplayName?: boolean;
 }
 
 interface IntegerSetting extends BaseSetting {

@@ -48,7 +48,7 @@ export const EMAIL_PAGE: SettingsPage = {
         { kind: 'text', key: 'smtp_user', label: 'Username' },
         { kind: 'secret', key: 'smtp_pass', label: 'Password' },
         { kind: 'text', format: 'email', key: 'smtp_admin_email', label: 'Sender address' },
-        { kind: 'text', key: 'smtp_sender_name', label: 'Sender name' },
+        { kind: 'text', key: 'smtp_sender_name', label: 'Sender name', isDisplayName: true },
         { kind: 'integer', key: 'rate_limit_email_sent', label: 'Emails an hour', min: 1, max: MAX_INT32 },
         {
           kind: 'integer',

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getProjectUrl, pressLabel, pressText, PROJECT_REFS, renderApp, typeText } from '../../../../test/renderApp';
 import { getQueryClient } from '../../../state/queryClient';
@@ -40,6 +41,15 @@ describe('a provider form', () => {
 
     await screen.findByText('Enabled · 3');
     expect(getPatchBodies(app).at(-1)).toEqual({ external_github_secret: 'rotated' });
+  });
+
+  it('takes a client ID on a keyboard without smart punctuation', async () => {
+    await openPage('GitHub');
+
+    expect(screen.getByLabelText('Client ID')).toHaveProp(
+      'keyboardType',
+      Platform.OS === 'ios' ? 'ascii-capable' : 'default',
+    );
   });
 
   it('keeps what was typed when the save is refused', async () => {
