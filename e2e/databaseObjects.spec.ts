@@ -36,6 +36,7 @@ test('an owner creates, disables and drops a trigger', async ({ page, openApp, e
 
   await tapButton(page, /^validate_row.*before insert, update.*On/);
   await tapButton(page, 'Disable');
+  await confirmAction(page, 'Disable trigger');
   await tapButton(page, /^validate_row.*Off/);
   expect(await fetchModes()).toEqual([{ tgenabled: 'D' }]);
 

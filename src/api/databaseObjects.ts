@@ -13,7 +13,7 @@ import {
   SECURITY_MODES,
   VOLATILITIES,
 } from '../sql/databaseObjects/routineStatements';
-import { TRIGGER_EVENTS, TRIGGER_TIMINGS } from '../sql/databaseObjects/triggerStatements';
+import { TRIGGER_EVENTS, TRIGGER_MODES, TRIGGER_TIMINGS } from '../sql/databaseObjects/triggerStatements';
 import type { ProjectClient } from './projectClient';
 
 const schemaObjectSchema = z.object({ oid: z.number(), schemaName: z.string(), name: z.string() });
@@ -47,7 +47,7 @@ const triggerSchema = schemaObjectSchema.extend({
   tableName: z.string(),
   isOnView: z.boolean(),
   /** `replica` fires only in replication sessions, and `always` in those too. */
-  mode: z.enum(['enabled', 'disabled', 'replica', 'always']),
+  mode: z.enum(TRIGGER_MODES),
   timing: z.enum(TRIGGER_TIMINGS),
   events: z.array(z.enum(TRIGGER_EVENTS)),
   functionOid: z.number(),

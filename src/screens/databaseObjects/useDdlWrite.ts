@@ -4,11 +4,12 @@ import type { Confirmation } from '../../state/confirmation';
 import type { SqlStatement } from '../../sql/statement';
 import { executeDdl } from './executeDdl';
 
-/** Runs the statement that a form previews. */
-export function useDdlWrite(onSuccess: () => void): Write<SqlStatement> {
+/** Runs the statement that a form previews. `confirmation` is shown with that statement. */
+export function useDdlWrite(onSuccess: () => void, confirmation?: Omit<Confirmation, 'sql'>): Write<SqlStatement> {
   const { client } = useProject();
   return useWrite({
     execute: (statement: SqlStatement) => executeDdl(client, statement),
+    getConfirmation: ({ query }) => (confirmation ? { ...confirmation, sql: query } : null),
     invalidates: [['catalog']],
     onSuccess,
   });

@@ -5,6 +5,16 @@ import type { SqlStatement, TableName } from '../statement';
 export const TRIGGER_TIMINGS = ['before', 'after', 'instead of'] as const;
 export const TRIGGER_EVENTS = ['insert', 'update', 'delete', 'truncate'] as const;
 export const TRIGGER_LEVELS = ['row', 'statement'] as const;
+export const TRIGGER_MODES = ['enabled', 'always', 'replica', 'disabled'] as const;
+
+export type TriggerMode = (typeof TRIGGER_MODES)[number];
+
+const MODE_ACTIONS: Record<TriggerMode, string> = {
+  enabled: 'enable',
+  always: 'enable always',
+  replica: 'enable replica',
+  disabled: 'disable',
+};
 
 interface TriggerName extends TableName {
   name: string;
@@ -33,9 +43,9 @@ export function buildCreateTriggerStatement(trigger: NewTrigger): SqlStatement {
   return { query: lines.filter(Boolean).join('\n') };
 }
 
-export function buildToggleTriggerStatement(trigger: TriggerName, action: 'enable' | 'disable'): SqlStatement {
+export function buildSetTriggerModeStatement(trigger: TriggerName, mode: TriggerMode): SqlStatement {
   const table = quoteQualifiedName(trigger.schemaName, trigger.tableName);
-  return { query: `alter table ${table}\n${action} trigger ${quoteIdentifier(trigger.name)};` };
+  return { query: `alter table ${table}\n${MODE_ACTIONS[mode]} trigger ${quoteIdentifier(trigger.name)};` };
 }
 
 export function buildDropTriggerStatement({ name, schemaName, tableName }: TriggerName): SqlStatement {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getProjectUrl, pressLabel, pressText, renderApp, typeText } from '../../../../test/renderApp';
+import { getProjectUrl, pressLabel, pressText, PROJECT_REFS, renderApp, typeText } from '../../../../test/renderApp';
 import { setPreference } from '../../../state/preferences';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -46,6 +46,18 @@ describe('functions', () => {
     expect(getWrittenSql(app)).toEqual([]);
   });
 
+  it('ask before system back discards an edit', async () => {
+    const app = await renderApp({ url: getProjectUrl('functions') });
+    await pressText('current_customer_id');
+    await pressLabel('Edit');
+    await typeText('Body', 'select 7::int8');
+    await screen.findByText(/CREATE OR REPLACE[^]*select 7::int8/);
+
+    app.pressSystemBack();
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it("keep the edited body and another client's change when saved again after a conflict", async () => {
     const app = await renderApp({ url: getProjectUrl('functions') });
     await pressText('current_customer_id');
@@ -64,6 +76,19 @@ describe('functions', () => {
 });
 
 describe('triggers', () => {
+  it('say that the ALWAYS mode is lost before they are disabled', async () => {
+    await renderApp({
+      url: getProjectUrl('triggers'),
+      arrange: ({ standIn }) =>
+        standIn.executeSql(PROJECT_REFS.storefront, 'alter table carts enable always trigger carts_set_updated_at'),
+    });
+    await pressText('carts_set_updated_at');
+
+    await pressLabel('Disable');
+
+    expect(await screen.findByText(/forgets its mode, so choose Always/)).toBeOnTheScreen();
+  });
+
   it('cannot be disabled on a table that the platform owns', async () => {
     await renderApp({ url: getProjectUrl('triggers?schemaName=auth') });
 

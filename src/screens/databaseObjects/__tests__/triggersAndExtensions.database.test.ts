@@ -7,7 +7,7 @@ import {
 import {
   buildCreateTriggerStatement,
   buildDropTriggerStatement,
-  buildToggleTriggerStatement,
+  buildSetTriggerModeStatement,
 } from '../../../sql/databaseObjects/triggerStatements';
 import { executeDdl } from '../executeDdl';
 import { getTriggerValues, newTriggerSchema, type TriggerValues } from '../triggerForm';
@@ -72,18 +72,26 @@ describe('triggers', () => {
   it('do not fire while disabled', async () => {
     await createTrigger();
 
-    await executeDdl(project.client, buildToggleTriggerStatement(TRIGGER, 'disable'));
+    await executeDdl(project.client, buildSetTriggerModeStatement(TRIGGER, 'disabled'));
 
     expect(await insertAndGetNote()).toBeNull();
   });
 
   it('fire again after being enabled', async () => {
     await createTrigger();
-    await executeDdl(project.client, buildToggleTriggerStatement(TRIGGER, 'disable'));
+    await executeDdl(project.client, buildSetTriggerModeStatement(TRIGGER, 'disabled'));
 
-    await executeDdl(project.client, buildToggleTriggerStatement(TRIGGER, 'enable'));
+    await executeDdl(project.client, buildSetTriggerModeStatement(TRIGGER, 'enabled'));
 
     expect(await insertAndGetNote()).toBe('fired');
+  });
+
+  it.each(['always', 'replica'] as const)('can be enabled in the mode %s', async (mode) => {
+    await createTrigger();
+
+    await executeDdl(project.client, buildSetTriggerModeStatement(TRIGGER, mode));
+
+    expect(await fetchTriggers(project.client, 'public')).toMatchObject([{ mode }]);
   });
 
   it('can be created on and dropped from auth.users', async () => {
