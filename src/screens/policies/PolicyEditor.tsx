@@ -19,14 +19,17 @@ import {
   requiresReplacement,
 } from '../../sql/policies/policyStatements';
 import type { SqlStatement, TableName } from '../../sql/statement';
+import { assertPolicyUnchanged } from './policyConflict';
 import { PolicyFields } from './PolicyFields';
 import { getPolicyFormValues, policyFormSchema } from './policyForm';
 import { getPolicyTemplates } from './policyTemplates';
+import { useSecuredTables } from './useSecuredTables';
 
 const INVALIDATED_KEYS = [['catalog', 'policies'], ['advisors']];
 
 export function PolicyEditor({ table, original }: { table: TableName; original: Policy | null }): ReactElement {
   const { client } = useProject();
+  const tablesQuery = useSecuredTables(table.schemaName);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(policyFormSchema),
     defaultValues: getPolicyFormValues(original),
@@ -45,7 +48,10 @@ export function PolicyEditor({ table, original }: { table: TableName; original: 
   }
 
   const save = useWrite({
-    execute: (policy: Policy) => client.executeSql(buildStatement(policy), z.unknown()),
+    async execute(policy: Policy) {
+      if (original && requiresReplacement(original, policy)) await assertPolicyUnchanged(client, table, original);
+      return client.executeSql(buildStatement(policy), z.unknown());
+    },
     getConfirmation: (policy) =>
       original && requiresReplacement(original, policy)
         ? {
@@ -58,6 +64,8 @@ export function PolicyEditor({ table, original }: { table: TableName; original: 
         : null,
     invalidates: INVALIDATED_KEYS,
     onSuccess: () => leave(),
+    // After a conflict, the form must reopen with the newer policy.
+    onError: () => void tablesQuery.refetch(),
   });
 
   const drop = useWrite({

@@ -55,7 +55,7 @@ export function getPolicyFormValues(policy: Policy | null): PolicyFormValues {
   return {
     ...values,
     kind: isPermissive ? 'permissive' : 'restrictive',
-    using: using?.trim() ?? '',
-    check: check?.trim() ?? '',
+    using: using ?? '',
+    check: check ?? '',
   };
 }

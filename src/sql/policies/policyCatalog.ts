@@ -10,8 +10,9 @@ const policySchema = z.object({
   isPermissive: z.boolean(),
   /** Empty for PUBLIC. */
   roles: z.array(z.string()),
-  using: z.string().nullable(),
-  check: z.string().nullable(),
+  // PostgreSQL prints a line break before some expressions, such as CASE.
+  using: z.string().trim().nullable(),
+  check: z.string().trim().nullable(),
   comment: z.string().nullable(),
 });
 

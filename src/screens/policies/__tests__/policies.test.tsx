@@ -60,6 +60,18 @@ describe('policies', () => {
     expect(screen.queryByLabelText('USING')).toBeNull();
   });
 
+  it("does not revert another client's change by replacing a policy", async () => {
+    const app = await renderApp({ url: `${getTableUrl('edit', 'reviews')}&policyName=Anyone%20reads%20reviews` });
+    await pressText('Restrictive');
+    await app.executeSql('alter policy "Anyone reads reviews" on reviews using (false)');
+
+    await pressLabel('Save policy');
+    await confirmAction('Replace policy');
+
+    await screen.findByText(/Someone changed this policy/);
+    expect(getStatements(app)).not.toContain('drop policy');
+  });
+
   it('asks before system back discards a typed policy', async () => {
     const app = await renderApp({ url: getTableUrl('edit', 'coupons') });
     await typeText('Name', 'p');

@@ -50,6 +50,12 @@ async function createAndEdit(policy: Partial<Policy>, changes: Partial<Policy>) 
   return (await fetchTable()).policies;
 }
 
+it('reads a CASE expression without the line break that PostgreSQL puts before it', async () => {
+  await execute(buildCreatePolicy(table, { ...readAll, using: 'case when qty > 0 then true else false end' }));
+
+  expect((await fetchTable()).policies[0].using).toMatch(/^CASE/);
+});
+
 describe('what a role can read', () => {
   it('is nothing without a policy', async () => {
     expect(await testAccess()).toEqual({ columnNames: ['id', 'qty', 'source'], rows: [], rowCount: 0 });
