@@ -35,7 +35,7 @@ function describePlan(plan: string | null | undefined): PlanSummary {
   if (plan === 'free') return { title: 'Free', description: 'No charge. The number of active projects is limited.' };
   return {
     title: formatEnumValue(plan),
-    description: "This project adds compute to the organization's bill, usually from about $10 a month.",
+    description: "This project adds compute to the organization's bill for as long as it runs.",
     tone: 'warning',
   };
 }
