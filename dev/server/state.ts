@@ -1,4 +1,5 @@
 import type { ProjectKeys } from './projectKeys';
+import { createSeedAuthConfig, type AuthConfig } from './seed/authConfig';
 import type { SeedName } from './seed/loadSeed';
 import { createSeedOrganizations, createSeedProjects } from './seed/projects';
 
@@ -45,8 +46,9 @@ export interface PlatformState {
   rateLimitScope: 'none' | 'analytics' | 'all';
   /** How long each transitional project status lasts. */
   transitionMs: number;
-  /** The built-in sender mails only `memberEmails`, twice an hour; `disabled` means that the email provider is off. */
-  mailSender: 'custom_smtp' | 'built_in' | 'disabled';
+  /** By project ref, the auth settings that differ from the project's seed. They also select its mail sender. */
+  authConfigChanges: Record<string, AuthConfig>;
+  /** The only recipients of the built-in sender, which a project without `smtp_host` uses. */
   memberEmails: string[];
   sentMails: SentMail[];
   /** The secret from which project keys are derived. */
@@ -61,11 +63,15 @@ export function createPlatformState(mode: StandInMode, token: string): PlatformS
     missingPermissions: {},
     rateLimitScope: mode === 'dev' ? 'analytics' : 'none',
     transitionMs: mode === 'dev' ? 4000 : 50,
-    mailSender: 'custom_smtp',
+    authConfigChanges: {},
     memberEmails: ['mara@example.com'],
     sentMails: [],
     keySecret: token,
   };
+}
+
+export function getAuthConfig(state: PlatformState, project: Project): AuthConfig {
+  return { ...createSeedAuthConfig(project), ...state.authConfigChanges[project.ref] };
 }
 
 export function isProjectPaused(project: Project): boolean {

@@ -32,7 +32,7 @@ test('user detail', async ({ page, openApp, executeSql, standIn }) => {
   await executeSql(`
     create table gift_cards (owner_id uuid references auth.users);
     insert into gift_cards select id from auth.users where email = 'mara@example.com'`);
-  standIn.state.mailSender = 'built_in';
+  standIn.state.authConfigChanges[PROJECT_REFS.storefront] = { smtp_host: null };
   standIn.state.memberEmails = [];
   await openApp('auth');
   await tapButton(page, /mara@example.com/);

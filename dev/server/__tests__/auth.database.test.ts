@@ -123,14 +123,16 @@ it('accepts recovery for an unknown address and sends nothing', async () => {
 });
 
 it('invites a user', async () => {
+  standIn.state.authConfigChanges = { [PROJECT_REF]: { smtp_host: 'smtp.example.com' } };
+
   const { data } = await auth.admin.inviteUserByEmail('guest@example.com');
 
   expect(data.user).toHaveProperty('invited_at');
   expect(standIn.state.sentMails).toMatchObject([{ type: 'invite', email: 'guest@example.com' }]);
 });
 
-it('creates no user when the built-in sender refuses the invitation', async () => {
-  standIn.state.mailSender = 'built_in';
+it('creates no user when the built-in sender refuses the invitation, whatever another project uses', async () => {
+  standIn.state.authConfigChanges = { [PROJECT_REFS.staging]: { smtp_host: 'smtp.example.com' } };
 
   const { error } = await auth.admin.inviteUserByEmail('guest@example.com');
 

@@ -3,8 +3,8 @@ import { Hono } from 'hono';
 import { z } from 'zod';
 import type { ProjectEnv, StandInContext } from '../context';
 import { parseRequestBody } from '../requestBody';
-import { createSeedAuthConfig, type AuthConfig } from '../seed/authConfig';
-import type { PlatformState, Project } from '../state';
+import type { AuthConfig } from '../seed/authConfig';
+import { getAuthConfig } from '../state';
 
 const SECRET_KEY = /_(secret|pass)$/;
 
@@ -47,26 +47,17 @@ function splitClientIds(patch: AuthConfig): AuthConfig {
   return { ...patch, ...Object.fromEntries(entries) };
 }
 
-function getMailSender(config: AuthConfig): PlatformState['mailSender'] {
-  if (!config.external_email_enabled) return 'disabled';
-  return config.smtp_host ? 'custom_smtp' : 'built_in';
-}
-
 /** Mounted at /v1/projects/:ref. */
 export function createAuthConfigRouter({ state }: StandInContext): Hono<ProjectEnv> {
   const router = new Hono<ProjectEnv>();
-  const configsByRef = new Map<string, AuthConfig>();
-  const getConfig = (project: Project): AuthConfig => configsByRef.get(project.ref) ?? createSeedAuthConfig(project);
 
-  router.get('/config/auth', (c) => c.json(serializeConfig(getConfig(c.var.project), c.var.project.ref)));
+  router.get('/config/auth', (c) => c.json(serializeConfig(getAuthConfig(state, c.var.project), c.var.project.ref)));
 
   router.patch('/config/auth', async (c) => {
     const { project } = c.var;
     const patch = await parseRequestBody(c, patchSchema);
-    const config = { ...getConfig(project), ...splitClientIds(patch) };
-    configsByRef.set(project.ref, config);
-    if ('external_email_enabled' in patch || 'smtp_host' in patch) state.mailSender = getMailSender(config);
-    return c.json(serializeConfig(config, project.ref));
+    state.authConfigChanges[project.ref] = { ...state.authConfigChanges[project.ref], ...splitClientIds(patch) };
+    return c.json(serializeConfig(getAuthConfig(state, project), project.ref));
   });
 
   return router;

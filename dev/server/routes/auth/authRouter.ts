@@ -45,7 +45,7 @@ export function createAuthRouter(context: StandInContext): Hono<ProjectHostEnv> 
       const { rowCount } = await client.query('update auth.users set recovery_sent_at = now() where email = $1', [
         email,
       ]);
-      if (rowCount) sendMail(context, { projectRef: c.var.project.ref, type: 'recovery', email });
+      if (rowCount) sendMail(context, c.var.project, { type: 'recovery', email });
     });
     return c.json({});
   });
@@ -60,7 +60,7 @@ export function createAuthRouter(context: StandInContext): Hono<ProjectHostEnv> 
           ? existingUser
           : await insertUser(client, { email, user_metadata: data });
       await client.query('update auth.users set invited_at = now(), confirmation_sent_at = now() where id = $1', [id]);
-      sendMail(context, { projectRef: c.var.project.ref, type: 'invite', email });
+      sendMail(context, c.var.project, { type: 'invite', email });
       return c.json(await requireUser(client, id));
     });
   });

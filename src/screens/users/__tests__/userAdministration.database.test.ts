@@ -26,7 +26,8 @@ beforeAll(async () => {
 beforeEach(async () => {
   email = `${randomUUID()}@example.com`;
   userId = await authAdmin.createUser(project.client, { email, password: 'correct horse', isConfirmed: false });
-  Object.assign(project.standIn.state, { mailSender: 'custom_smtp', sentMails: [] });
+  project.standIn.state.authConfigChanges = { [project.client.ref]: { smtp_host: 'smtp.example.com' } };
+  project.standIn.state.sentMails = [];
 });
 
 afterEach(() => project.standIn.clearFaults());
@@ -151,7 +152,7 @@ describe('refusals', () => {
   });
 
   it('points to SMTP when the built-in sender refuses the address', async () => {
-    project.standIn.state.mailSender = 'built_in';
+    project.standIn.state.authConfigChanges = {};
 
     await expect(sendRecovery()).rejects.toThrow(/only mails members of your organization.*SMTP/);
   });
