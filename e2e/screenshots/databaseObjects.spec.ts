@@ -27,6 +27,14 @@ test('functions', async ({ page, openApp }) => {
   await captureScreen(page, 'functions-empty');
 });
 
+test('disabled trigger', async ({ page, openApp, executeSql }) => {
+  await executeSql('alter table carts disable trigger carts_set_updated_at');
+  await openApp('triggers');
+  await tapButton(page, /^carts_set_updated_at/);
+  await expect(page.getByRole('tab', { name: 'Always' })).toBeVisible();
+  await captureScreen(page, 'trigger-disabled');
+});
+
 test('triggers', async ({ page, openApp }) => {
   await openApp('triggers');
   await expect(getVisibleText(page, 'carts_set_updated_at')).toBeVisible();

@@ -130,6 +130,7 @@ export const DATABASE_CASES: WriteCase[] = [
     async submit() {
       await pressText(TRIGGER_NAME);
       await pressLabel('Disable');
+      await confirmAction('Disable trigger');
     },
     countEffects: countRows(`pg_trigger where tgname = '${TRIGGER_NAME}' and tgenabled = 'D'`),
   },
