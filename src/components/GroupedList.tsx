@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList } from './VirtualList';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { createStyles, radius, space } from '../theme';
@@ -82,7 +82,7 @@ export function GroupedList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
