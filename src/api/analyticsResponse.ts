@@ -10,7 +10,13 @@ const errorSchema = z.union([z.string(), z.object({ message: z.string().optional
 export function parseAnalyticsRows<Row>(response: HttpResponse, rowSchema: z.ZodType<Row>): Row[] {
   const { result, error } = parseResponseBody(
     response,
-    z.object({ result: z.array(rowSchema).nullish(), error: errorSchema.nullish() }),
+    // Either field may be absent, but a body with other fields only is not an empty result.
+    z
+      .looseObject({ result: z.array(rowSchema).nullish(), error: errorSchema.nullish() })
+      .refine(
+        (body) => 'result' in body || 'error' in body || Object.keys(body).length === 0,
+        'Expected result or error',
+      ),
   );
   if (!error) return result ?? [];
   throw new ApiError('server', typeof error === 'string' ? error : (error.message ?? 'Analytics query failed'));

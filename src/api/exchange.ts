@@ -64,8 +64,7 @@ function mergeHeaders(headers: HeaderEntry[]): Record<string, string> {
   return Object.fromEntries(headers.map(([name, value]) => [name.toLowerCase(), value]));
 }
 
-interface Attempt {
-  httpResponse: HttpResponse;
+interface Attempt extends HttpResponse {
   response: ExchangeResponse;
 }
 
@@ -99,36 +98,21 @@ async function sendAttempt(
 
   const durationMs = transport.clock.getMonotonicTime() - startTime;
   const { status } = httpResponse;
-  return { httpResponse, response: { ...limitedBody, status, headers, body: hideKey(limitedBody.body), durationMs } };
+  return {
+    ...httpResponse,
+    response: { ...limitedBody, status, headers, body: hideKey(limitedBody.body), durationMs },
+  };
 }
 
-/**
- * Resolves for any HTTP status. A stale key is refetched, and a REST request is then sent again. A function is never
- * called twice, because its own 401 can be identical to the gateway's.
- */
+/** Resolves for any HTTP status. */
 export async function sendExchange(
   transport: Transport,
   { host }: ProjectClient,
   request: ExchangeRequest,
   signal?: AbortSignal,
 ): Promise<ExchangeResponse> {
-  const attempts: Attempt[] = [];
-  const isReplayable = request.service === 'rest';
-
-  await host
-    .sendWithKey(request, async (keyHeaders) => {
-      const [firstAttempt] = attempts;
-      if (firstAttempt && !isReplayable) return firstAttempt.httpResponse;
-      const attempt = await sendAttempt(transport, host.url, request, keyHeaders, signal);
-      attempts.push(attempt);
-      return attempt.httpResponse;
-    })
-    .catch((error: unknown) => {
-      // A failed key refetch must not hide the answer of a function that has run.
-      if (isReplayable || attempts.length === 0) throw error;
-    });
-
-  const lastAttempt = attempts.at(-1);
-  if (!lastAttempt) throw new Error('sendWithKey resolved without calling sendRequest');
-  return lastAttempt.response;
+  const { response } = await host.sendWithKey(request, (keyHeaders) =>
+    sendAttempt(transport, host.url, request, keyHeaders, signal),
+  );
+  return response;
 }

@@ -18,12 +18,10 @@ export type ServiceRequest = HttpRequest & KeyChoice;
 export interface ProjectHost {
   url: string;
   /** Calls `sendRequest` with the key headers, and once more only if the key was stale and a new one exists. */
-  sendWithKey(
+  sendWithKey<Result extends HttpResponse>(
     choice: KeyChoice,
-    sendRequest: (keyHeaders: Record<string, string>) => Promise<HttpResponse>,
-  ): Promise<HttpResponse>;
-  /** Resolves for any HTTP status, for callers that show the status as a result. */
-  sendUnchecked(request: ServiceRequest): Promise<HttpResponse>;
+    sendRequest: (keyHeaders: Record<string, string>) => Promise<Result>,
+  ): Promise<Result>;
   /** Returns a 2xx `response` and throws the ApiError of any other. */
   checkResponse(response: HttpResponse): HttpResponse;
   /** Resolves with a 2xx response and rejects with an ApiError otherwise. */
@@ -45,6 +43,11 @@ export function createProjectHost(
     if (isSuccessful(response)) return response;
     if (!isStaleKeyError(service, createResponseError(response, transport.clock), response.headers)) return response;
 
+    if (service === 'functions') {
+      // A function's own 401 can be identical to the gateway's, so it is never called twice. The next call has the new key.
+      await keyProvider.refetchKey(keyRole).catch(() => undefined);
+      return response;
+    }
     const currentKey = await keyProvider.refetchKey(keyRole);
     return currentKey === key ? response : sendRequest(buildKeyHeaders(currentKey));
   };
@@ -71,7 +74,6 @@ export function createProjectHost(
   return {
     url,
     sendWithKey,
-    sendUnchecked,
     checkResponse,
     send,
     request: async (request, schema) => parseResponseBody(await send(request), schema),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useProjectQuery } from './useProjectQuery';
 
 // The response can also hold the project's JWT secret, which this schema strips.
-const dataApiConfigSchema = z.object({ db_schema: z.string().nullish() });
+const dataApiConfigSchema = z.object({ db_schema: z.string().nullable() });
 
 /** The schemas that the project's REST API serves. */
 export function useExposedSchemas(): UseQueryResult<string[]> {

@@ -1,4 +1,4 @@
 export { getTint, type ColorName } from './colors';
-export { createStyles, useTheme, type Theme } from './theme';
+export { createStyles, useTheme } from './theme';
 export * from './tokens';
 export * from './typography';
