@@ -1,18 +1,21 @@
 import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { registerApp } from '../src/registerApp';
 import { phoneServices } from '../src/services/phoneServices';
 import { createFakeBilling } from './billing.fake';
 import { browserServices } from './browser/browserServices';
-import { applyPhoneColumn } from './browser/phoneColumn';
+import { applyPreviewStyles } from './browser/previewStyles';
 import { getStandInAddresses } from './standInAddresses';
 
 declare global {
   /** Set by the browser tests, each of which has a stand-in of its own. */
   var rowdeckStandInUrl: string | undefined;
+  /** Lets the screen benchmark navigate inside the running app. */
+  var rowdeckRouter: typeof router;
 }
 
 const isBrowser = Platform.OS === 'web';
@@ -24,7 +27,8 @@ function getStandInUrl(): string {
 }
 
 const deviceServices = isBrowser ? { ...phoneServices, ...browserServices } : phoneServices;
-if (isBrowser) applyPhoneColumn();
+if (isBrowser) applyPreviewStyles();
+globalThis.rowdeckRouter = router;
 
 registerApp({
   ...deviceServices,
