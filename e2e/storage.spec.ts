@@ -52,7 +52,7 @@ test('a free user who taps Upload subscribes and lands in the picker', async ({ 
   await expect(getVisibleText(page, 'sizes')).toBeVisible();
 });
 
-test('scrolling reaches the end of a folder with under 60 rows mounted', async ({ page, openApp, executeSql }) => {
+test('scrolling reaches the end of a directory with under 60 rows mounted', async ({ page, openApp, executeSql }) => {
   await executeSql(`insert into storage.objects (bucket_id, name)
     select 'return-photos', to_char(number, 'FM0000') || '.bin' from generate_series(1, 1100) number`);
   await openApp('storage/browse?bucketId=return-photos');

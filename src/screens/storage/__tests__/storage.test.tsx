@@ -23,7 +23,7 @@ async function openBucket(keys: string[], { prefix = '', isPro = true } = {}) {
 }
 
 describe('browsing', () => {
-  it('opens a 10,000-object folder with one list request and under 60 rows', async () => {
+  it('opens a 10,000-object directory with one list request and under 60 rows', async () => {
     const { standIn } = await openBucket(createNumberedKeys('', 10_000));
 
     await screen.findByText('00000.txt');
@@ -189,7 +189,7 @@ describe('uploading', () => {
 });
 
 describe('managing', () => {
-  it('creates a folder', async () => {
+  it('creates a directory', async () => {
     await openBucket(['a.txt']);
     await pressLabel('Folder menu');
     await pressText('New folder');
@@ -216,7 +216,7 @@ describe('managing', () => {
     expect(await storage.listKeys()).toEqual(['archive/b.txt', 'archive/old.txt']);
   });
 
-  it('deletes a selection of a folder and a file', async () => {
+  it('deletes a selection of a directory and a file', async () => {
     const { storage } = await openBucket(['img/a.txt', 'img/deep/b.txt', 'c.txt', 'keep.txt']);
     fireEvent(await screen.findByText('img'), 'longPress');
     await pressText('c.txt');
