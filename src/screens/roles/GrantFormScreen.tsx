@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { MultiSelectField } from '../../components/MultiSelectField';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -18,10 +17,10 @@ import {
   buildGrantChange,
   getObjectLabel,
   OBJECT_TYPES,
-  PRIVILEGES_BY_TYPE,
   type GrantChange,
   type ObjectType,
 } from '../../sql/roles/grants';
+import { PrivilegeFields, type PrivilegeEdits } from './PrivilegeFields';
 import { applyGrantChange } from './roleChanges';
 import { OBJECT_TYPE_LABELS } from './roleLabels';
 import { RoleView } from './RoleView';
@@ -29,6 +28,7 @@ import { canEditGrants, useGrantObjects } from './useGrantObjects';
 
 // No object has an empty name.
 const ALL_OBJECTS = '';
+const NO_EDITS: PrivilegeEdits = { granted: [], revoked: [] };
 const TYPE_OPTIONS = OBJECT_TYPES.map((type) => ({ value: type, label: OBJECT_TYPE_LABELS[type].singular }));
 
 interface GrantTarget {
@@ -62,7 +62,7 @@ export function GrantFormScreen(props: GrantFormProps): ReactElement {
 function GrantForm({ roleName, ...initialTarget }: GrantFormProps): ReactElement {
   const { client } = useProject();
   const [{ type, schemaName, objectLabel }, setTarget] = useState(initialTarget);
-  const [edits, setEdits] = useState<Pick<GrantChange, 'granted' | 'revoked'> | null>(null);
+  const [edits, setEdits] = useState(NO_EDITS);
   const schemaNames = useSchemaNames().data ?? [schemaName];
   const objectsQuery = useGrantObjects(roleName, schemaName);
 
@@ -70,10 +70,7 @@ function GrantForm({ roleName, ...initialTarget }: GrantFormProps): ReactElement
   const selectedLabel = type === 'schema' ? schemaName : objectLabel;
   const object = objects.find((candidate) => getObjectLabel(candidate) === selectedLabel) ?? null;
   const targetObjects = selectedLabel === ALL_OBJECTS ? objects : objects.filter((candidate) => candidate === object);
-  const heldPrivileges = PRIVILEGES_BY_TYPE[type].filter((privilege) =>
-    targetObjects.every(({ privileges }) => privileges.includes(privilege)),
-  );
-  const change = edits && targetObjects.length > 0 && { roleName, type, schemaName, object, ...edits };
+  const change = targetObjects.length > 0 && { roleName, type, schemaName, object, ...edits };
   const previewSql = change ? buildGrantChange(change).query : '';
   const { dialog, leave } = useUnsavedChangesGuard(previewSql !== '');
 
@@ -87,14 +84,7 @@ function GrantForm({ roleName, ...initialTarget }: GrantFormProps): ReactElement
 
   function selectTarget(target: GrantTarget): void {
     setTarget(target);
-    setEdits(null);
-  }
-
-  function selectPrivileges(privileges: string[]): void {
-    setEdits({
-      granted: privileges.filter((privilege) => !heldPrivileges.includes(privilege)),
-      revoked: heldPrivileges.filter((privilege) => !privileges.includes(privilege)),
-    });
+    setEdits(NO_EDITS);
   }
 
   const { singular, plural } = OBJECT_TYPE_LABELS[type];
@@ -145,16 +135,7 @@ function GrantForm({ roleName, ...initialTarget }: GrantFormProps): ReactElement
         />
       )}
       {targetObjects.length > 0 && (
-        <MultiSelectField
-          label="Privileges"
-          help="Select to grant, clear to revoke. Privileges through PUBLIC or a membership stay."
-          options={PRIVILEGES_BY_TYPE[type]}
-          values={[
-            ...heldPrivileges.filter((privilege) => !edits?.revoked.includes(privilege)),
-            ...(edits?.granted ?? []),
-          ]}
-          onChange={selectPrivileges}
-        />
+        <PrivilegeFields type={type} objects={targetObjects} edits={edits} onChange={setEdits} />
       )}
       {previewSql !== '' && <SqlPreview sql={previewSql} />}
       {dialog}

@@ -114,6 +114,18 @@ describe('roles', () => {
     expect(await screen.findByText('This role cannot be edited or dropped.')).toBeOnTheScreen();
   });
 
+  it('revokes from all tables a privilege that only some of them have', async () => {
+    await renderApp({ url: getProjectUrl('roles/grant?roleName=anon'), isPro: true });
+    await waitFor(() => expect(screen.getByLabelText('Table: Choose')).toBeEnabled());
+    await pressLabel('Table: Choose');
+    await pressText('All tables');
+    await screen.findByText('Granted on only some');
+
+    fireEvent.press(screen.getAllByText('SELECT')[1]);
+
+    expect(await screen.findByText(/^revoke select\s+on all tables in schema "public"/)).toBeOnTheScreen();
+  });
+
   it('neither previews nor sends a password', async () => {
     const app = await renderApp({
       url: getProjectUrl('roles/edit'),
