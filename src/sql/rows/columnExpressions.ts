@@ -1,4 +1,5 @@
 import { quoteIdentifier, quoteLiteral } from '../quoting';
+import { DEFAULT_SEARCH_PATH } from './batches';
 import { isPreview, type Cell, type ColumnValues } from './cells';
 import { getColumn, type Column, type TableDefinition, type ValueKind } from './tableDefinition';
 
@@ -22,10 +23,21 @@ export function buildComparableExpression(column: Column): string {
   return column.isDomain ? `${quoteIdentifier(column.name)}::${column.baseType}` : quoteIdentifier(column.name);
 }
 
+/** A write keeps the role's search path for the sake of triggers, and that path may lack an extension's schema. */
+function buildEqualsOperator({ hasOrdering, isArray, scalarTypeName, baseTypeSchemaName }: Column): string {
+  const hasOwnOperator = hasOrdering && !isArray && scalarTypeName !== null;
+  return hasOwnOperator && !DEFAULT_SEARCH_PATH.includes(baseTypeSchemaName)
+    ? `operator(${quoteIdentifier(baseTypeSchemaName)}.=)`
+    : '=';
+}
+
 export function buildEqualsCondition(table: TableDefinition, columnValues: ColumnValues): string {
   if (columnValues.length === 0) throw new Error('columnValues is empty, which would match every row');
   return columnValues
-    .map(([name, value]) => `${buildComparableExpression(getColumn(table, name))} = ${quoteLiteral(value)}`)
+    .map(([name, value]) => {
+      const column = getColumn(table, name);
+      return `${buildComparableExpression(column)} ${buildEqualsOperator(column)} ${quoteLiteral(value)}`;
+    })
     .join(' and ');
 }
 

@@ -72,7 +72,10 @@ const COLUMN_LIST = `
       ) end as "enumLabels",
       scalar.typtype in ('e', 'r', 'm') or scalar.oid in ('varchar'::regtype, 'cidr'::regtype) or exists (
         select from pg_catalog.pg_opclass join pg_catalog.pg_am method on method.oid = opcmethod
-        where amname = 'btree' and opcdefault and opcintype = scalar.oid
+        join pg_catalog.pg_amop on amopfamily = opcfamily
+        join pg_catalog.pg_operator operator on operator.oid = amopopr
+        -- The ordering of hstore has operators of other names.
+        where amname = 'btree' and opcdefault and opcintype = scalar.oid and oprname = '>'
       ) as "hasOrdering",
       not (attnotnull or coalesce(domain.is_not_null, false)) as "isNullable",
       coalesce(pg_get_expr(adbin, adrelid, true), declared.typdefault) as "defaultExpression",

@@ -65,6 +65,7 @@ describe('paging under any sort and filter', () => {
     await executeSql(`
       create schema addons;
       create extension citext schema addons;
+      create extension hstore schema addons;
       create type base_level as enum ('low', 'high', 'extreme');
       create domain level as base_level;
       select setseed(0.42);
@@ -78,12 +79,19 @@ describe('paging under any sort and filter', () => {
         (array['{}', '{"x y"}', '{z,"x y",NULL}', null])[1 + floor(random() * 4)]::text[] as tags,
         (array['{"n": 1}', '{"n": 2}', 'null', null])[1 + floor(random() * 4)]::json as body,
         (array[true, false, null])[1 + floor(random() * 3)] as is_open,
+        addons.hstore('n', (n % 7)::text) as attributes,
         repeat('long ', 60) || nullif(floor(random() * 4), 3) as essay
       from generate_series(1, 230) n order by random();
       alter table items add primary key (shop, sku);
       create table keyless_items as table items;
       create view item_view as table items`);
     tables = [await loadTable('items'), await loadTable('keyless_items'), await loadTable('item_view')];
+  });
+
+  it('orders by text where the ordering of a type has no > operator', async () => {
+    const sort = { columnName: 'attributes', isDescending: false };
+
+    expect(await loadAllRows(tables[0], { ...ALL_ROWS, sort }, false)).toHaveLength(230);
   });
 
   it('returns each row once in both directions', async () => {

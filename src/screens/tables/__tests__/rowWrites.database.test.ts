@@ -41,6 +41,20 @@ describe('a composite key', () => {
   });
 });
 
+describe('a key of an extension type outside the search path', () => {
+  it('identifies the row to edit', async () => {
+    const table = await createTable(
+      'nodes',
+      `create schema addons; create extension ltree schema addons;
+      create table nodes (path addons.ltree primary key, note text); insert into nodes values ('a.b')`,
+    );
+
+    const storedRow = await saveInputs(table, await loadRow(table, [['path', 'a.b']]), [['note', 'edited']]);
+
+    expect(storedRow).toEqual(['a.b', 'edited']);
+  });
+});
+
 describe('generated and identity columns', () => {
   let table: TableDefinition;
   beforeAll(async () => {
