@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { formatQuantity } from '../../../format/counts';
 import type { ParsedInput, ValueType } from './valueType';
 
 const DATE = String.raw`(\d{4,}-\d{1,2}-\d{1,2})`;
@@ -61,14 +62,20 @@ export function parseDateTime(type: ValueType, text: string): ParsedInput {
   const value = text.trim();
   if (SPECIAL_VALUE.test(value)) return { value };
 
-  const { date, hour, suffix } = splitDateTime(value);
+  const { date, hour, seconds, suffix } = splitDateTime(value);
   const isTime = type.kind === 'time';
-  if (isTime ? hour === '' || date !== '' : date === '') {
+  const hasRequiredParts = isTime ? hour !== '' && date === '' : date !== '';
+  const hasMalformedTime = (hour === '' ? /\d/ : /^\s*[\d:.,]/).test(suffix);
+  if (!hasRequiredParts || hasMalformedTime) {
     const example = isTime ? '14:30:00' : `2027-01-31${type.kind === 'date' ? '' : ' 14:30:00'}`;
     return { error: `Write it as ${example}.` };
   }
   // PostgreSQL would drop these parts without notice.
   if (type.kind === 'date' && hour !== '') return { error: 'This column stores no time of day. Enter the date alone.' };
+  const decimalCount = /\.(\d*?)0*$/.exec(seconds)?.[1]?.length ?? 0;
+  if (type.typeModifier >= 0 && decimalCount > type.typeModifier) {
+    return { error: `This column stores seconds with ${formatQuantity(type.typeModifier, 'decimal place')}.` };
+  }
   const timeZone = SUFFIX.exec(suffix)?.[1];
   if (!timeZone) return { value };
   if (!hasTimeZone(type)) return { error: `This column stores no time zone. Remove "${timeZone}".` };

@@ -18,6 +18,19 @@ function parseUuid(text: string): ParsedInput {
   return isValid ? { value } : { error: 'Enter a UUID: 32 hexadecimal digits, with or without hyphens.' };
 }
 
+/** Without the prefix, PostgreSQL stores the characters of the digits and not the bytes that they denote. */
+function parseBytea(text: string): ParsedInput {
+  return /^(?:0x)?(?:[\da-f]{2})+$/i.test(text.trim())
+    ? { error: 'Start hexadecimal bytes with \\x, as in \\x01ff.' }
+    : { value: text };
+}
+
+const PARSERS_BY_TYPE_NAME = new Map<string | null, (text: string) => ParsedInput>([
+  ['bytea', parseBytea],
+  ['interval', parseInterval],
+  ['money', parseMoney],
+]);
+
 function parseArray(type: ValueType, text: string): ParsedInput {
   const elements = parseArrayLiteral(text);
   if (!elements) {
@@ -64,7 +77,6 @@ export function parseInput(type: ValueType, text: string): ParsedInput {
       return error ? { error } : { value: text };
     }
     case 'other':
-      if (type.scalarTypeName === 'money') return parseMoney(text);
-      return type.scalarTypeName === 'interval' ? parseInterval(text) : { value: text };
+      return PARSERS_BY_TYPE_NAME.get(type.scalarTypeName)?.(text) ?? { value: text };
   }
 }
