@@ -2,26 +2,23 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { DefaultTheme as DefaultNavigationTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { configureFonts, PaperProvider } from 'react-native-paper';
 
 import { ThemeContext, themes, type Theme } from './theme';
 import { fontFamily } from './typography';
 
-const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+type PaperProviderProps = ComponentProps<typeof PaperProvider>;
+
+const paperSettings: PaperProviderProps['settings'] = {
   icon: ({ name, color, size }) => <Ionicons name={name as keyof typeof Ionicons.glyphMap} color={color} size={size} />,
 };
 
-function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const { sheetSurface } = colors;
+// Paper's Babel plugin cannot rewrite an import of its default themes, which would bundle the whole library.
+function createPaperTheme({ scheme, colors }: Theme): PaperProviderProps['theme'] {
   return {
-    ...base,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: fontFamily.regular, fontWeight: '400', letterSpacing: 0 } }),
-    colors: {
-      ...base.colors,
-      ...colors,
-      elevation: { ...base.colors.elevation, level1: sheetSurface, level2: sheetSurface, level3: sheetSurface },
-    },
+    colors,
   };
 }
 
