@@ -91,6 +91,7 @@ function checkLinkedModules(platform: 'android' | 'apple'): Requirements {
   const productionModules = listLinkedModules(PROJECT_ROOT, platform);
   const developmentModules = listLinkedModules(path.join(PROJECT_ROOT, 'dev'), platform);
   return {
+    [`Production links the boot clock (${platform})`]: productionModules.includes('boot-clock'),
     [`Production links no development client or update service (${platform})`]: productionModules.every(
       (name) => !name.startsWith('expo-dev-') && name !== 'expo-updates',
     ),

@@ -4,10 +4,10 @@ import { systemAppearance } from './appearance';
 import type { AppServices } from './appServices';
 import { storeBilling } from './billing';
 import { expoBiometrics } from './biometrics';
-import { systemClock } from './clock';
 import { expoClipboard, expoConnectivity, expoHaptics, systemBackButton, systemLifecycle } from './device';
 import { expoFilePicker, expoUploader } from './fileTransfer';
 import { expoHashing } from './hashing';
+import { phoneClock } from './phoneClock';
 import { supabaseAddresses } from './platformAddresses';
 import { expoScreenCapture } from './screenCapture';
 import { expoSharing } from './sharing';
@@ -16,7 +16,7 @@ import { createExpoDatabase, expoSecureStore } from './stores';
 export const phoneServices: AppServices = {
   platform: supabaseAddresses,
   fetch: (input, init) => fetch(input, init),
-  clock: systemClock,
+  clock: phoneClock,
   secureStore: expoSecureStore,
   cacheStore: AsyncStorage,
   database: createExpoDatabase('rowdeck.db'),

@@ -38,7 +38,7 @@ function getTimestamp(clock: Clock): Timestamp {
   return { wallTime: clock.now(), monotonicTime: clock.getMonotonicTime() };
 }
 
-/** The wall clock can be turned back and the monotonic clock can stop during sleep, so each one checks the other. */
+/** The wall clock can be turned back and Expo Go's monotonic clock stops during sleep, so each one checks the other. */
 function hasDelayElapsed(start: Timestamp, end: Timestamp, delayMs: number): boolean {
   const wallElapsedMs = end.wallTime - start.wallTime;
   const monotonicElapsedMs = end.monotonicTime - start.monotonicTime;
