@@ -62,6 +62,7 @@ module.exports = defineConfig([
           '@expo-google-fonts/jetbrains-mono',
           'date-fns',
         ].map((name) => ({ name, message: 'Import a subpath; the index bundles the whole package.' })),
+        { name: '@shopify/flash-list', message: 'Use VirtualList.' },
         { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use Sheet, which the lock screen covers.' },
         {
           name: 'expo-router',

@@ -34,7 +34,7 @@ export const PROJECT_SCREENS: CatalogScreen[] = [
   { path: 'table/structure', params: orders, content: 'placed_at' },
   { path: 'schema', content: /\d+ links/ },
   { path: 'sql', content: 'Run', isLocal: true },
-  { path: 'functions', content: 'cancel_stale_orders' },
+  { path: 'functions', content: 'current_customer_id' },
   { path: 'functions/detail', params: { oid: ':functionOid' }, content: /ilike/ },
   { path: 'functions/edit', params: { oid: ':functionOid' }, content: 'Body' },
   { path: 'functions/new', params: { schemaName: 'public', templateId: 'sql' }, content: 'Body', isLocal: true },

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { isApiError } from '../api/apiError';
 import { useCountdown } from '../hooks/useCountdown';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { Banner } from './Banner';
 import { describeError } from './errorDescription';
 
@@ -22,11 +23,12 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactElement 
 function RateLimitBanner({ retryAt, onEnd }: { retryAt: number; onEnd?: () => unknown }): ReactElement {
   const secondCount = useCountdown(retryAt);
   const hasEnded = secondCount === 0;
+  const isVisible = useIsScreenVisible();
   const handleEnd = useEffectEvent(() => onEnd?.());
 
   useEffect(() => {
-    if (hasEnded) handleEnd();
-  }, [hasEnded]);
+    if (hasEnded && isVisible) handleEnd();
+  }, [hasEnded, isVisible]);
 
   return (
     <Banner

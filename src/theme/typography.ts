@@ -5,6 +5,8 @@ export const fontFamily = {
   medium: 'IBMPlexSans_500Medium',
   semibold: 'IBMPlexSans_600SemiBold',
   mono: 'JetBrainsMono_400Regular',
+  // iOS does not slant a bundled font for `fontStyle`.
+  monoItalic: 'JetBrainsMono_400Regular_Italic',
   monoMedium: 'JetBrainsMono_500Medium',
 } as const;
 

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
+import { VirtualList } from '../VirtualList';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme';
@@ -68,7 +69,9 @@ export function DataGrid({
     >
       <View style={{ width: contentWidth }}>
         <GridRow viewport={viewport} onPressCell={onPressHeader} />
-        <FlashList
+        {/* The list's own spinner is centered in the whole grid, which can be off screen. */}
+        {refreshControl?.props.refreshing && <ProgressBar indeterminate aria-label="Refreshing" />}
+        <VirtualList
           key={pageKey}
           data={rows}
           renderItem={({ item, index }) => (

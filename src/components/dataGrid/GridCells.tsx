@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, space } from '../../theme';
+import { fontFamily, MAX_COMPACT_FONT_SCALE, space } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { MAX_CELL_CHARACTER_COUNT, type GridColumn, type GridValue } from './gridLayout';
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   numericHeader: { alignItems: 'flex-end' },
   numericValue: { textAlign: 'right' },
   shrinkable: { flexShrink: 1 },
-  placeholder: { fontStyle: 'italic' },
+  placeholder: { fontFamily: fontFamily.monoItalic },
 });

@@ -1,7 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { VirtualListRef } from '../../components/VirtualList';
 import { isApiError } from '../../api/apiError';
 import type { LogEntry } from '../../api/logs';
 import { Banner } from '../../components/Banner';
@@ -40,7 +40,7 @@ interface LiveLogsProps {
 
 export function LiveLogs(props: LiveLogsProps): ReactElement {
   const { source, filter, stream, shownBuffer, entries, isStreaming, isIdle, isPaused, isScrolledAway } = props;
-  const listRef = useRef<FlashListRef<LogItem>>(null);
+  const listRef = useRef<VirtualListRef<LogItem>>(null);
   const bottomInset = useBottomInset();
   const isAllowanceUsedUp = isApiError(stream.error, 'payment_required');
   const newEntryCount = countNewEntries(stream.buffer, shownBuffer, filter);

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, type ReactElement, type Ref } from 'react';
 
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList';
 import type { LogEntry } from '../../api/logs';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -19,7 +19,7 @@ interface LogListProps {
   onEntryPress: (entry: LogEntry) => void;
   onRefresh: () => unknown;
   onScrolledAwayChange?: (isScrolledAway: boolean) => void;
-  ref?: Ref<FlashListRef<LogItem>>;
+  ref?: Ref<VirtualListRef<LogItem>>;
 }
 
 export function LogList({
@@ -41,7 +41,7 @@ export function LogList({
   return (
     <>
       {entries.length > 0 && <LogHistogram entries={entries} caption={caption} />}
-      <FlashList
+      <VirtualList
         ref={ref}
         testID="log-list"
         data={items}

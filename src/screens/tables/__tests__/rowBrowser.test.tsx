@@ -94,8 +94,8 @@ describe('the rows of a table', () => {
     await screen.findByText('empty');
     const [textCell, nullCell] = screen.getAllByText('NULL');
 
-    expect(nullCell).toHaveStyle({ fontStyle: 'italic' });
-    expect(textCell).not.toHaveStyle({ fontStyle: 'italic' });
+    expect(nullCell).toHaveStyle({ fontFamily: 'JetBrainsMono_400Regular_Italic' });
+    expect(textCell).not.toHaveStyle({ fontFamily: 'JetBrainsMono_400Regular_Italic' });
   });
 
   it('mount only the cells near the viewport, in both directions', async () => {

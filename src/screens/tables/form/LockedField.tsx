@@ -14,7 +14,7 @@ import { formatBytes } from '../../../format/bytes';
 import { useProject } from '../../../hooks/useProject';
 import { isPreview, MAX_VALUE_BYTE_COUNT, type Cell, type Row } from '../../../sql/rows/cells';
 import type { Column, TableDefinition } from '../../../sql/rows/tableDefinition';
-import { space } from '../../../theme';
+import { fontFamily, space } from '../../../theme';
 import { getReadOnlyReason } from '../tableKinds';
 import { ColumnLabel } from './ColumnLabel';
 import { getColumnHelp } from './fieldText';
@@ -104,6 +104,6 @@ export function LockedField({
 
 const styles = StyleSheet.create({
   value: { flex: 1, paddingVertical: space.md - 1, paddingRight: space.xs },
-  placeholder: { fontStyle: 'italic' },
+  placeholder: { fontFamily: fontFamily.monoItalic },
   lock: { paddingHorizontal: space.lg },
 });

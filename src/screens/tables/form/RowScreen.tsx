@@ -30,7 +30,7 @@ function RowLoader(props: { table: TableDefinition; equals: ColumnValues }): Rea
   const rowQuery = useProjectQuery(
     getRowsKey(table, 'row', equals),
     (client, signal) => fetchRow(client, table, equals, { signal }),
-    { staleTime: 0, gcTime: 0 },
+    { staleTime: 0 },
   );
 
   const [fetchedRow, setFetchedRow] = useState<Row | null>(null);

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VirtualList, type VirtualListRef } from '../../../components/VirtualList';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -25,7 +25,7 @@ export function ArraySheet(props: ValueEditorProps): ReactElement {
 
 function ElementList({ type, text, onChangeText, onClose }: ValueEditorProps): ReactElement {
   const paddingBottom = useBottomInset();
-  const listRef = useRef<FlashListRef<{ element: ArrayElement }>>(null);
+  const listRef = useRef<VirtualListRef<{ element: ArrayElement }>>(null);
   const [elements, setElements] = useState(() => parseArrayLiteral(text) ?? []);
   const elementType = getElementType(type);
 
@@ -73,7 +73,7 @@ function ElementList({ type, text, onChangeText, onClose }: ValueEditorProps): R
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={elements.map((element) => ({ element }))}
         renderItem={({ item, index }) => renderElement(item.element, index)}

@@ -7,7 +7,7 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { Text } from '../../../components/Text';
 import type { TextFieldProps } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
-import { size, space } from '../../../theme';
+import { fontFamily, size, space } from '../../../theme';
 
 interface ChoiceInputProps extends TextFieldProps {
   choices: string[];
@@ -57,5 +57,5 @@ export function ChoiceInput(props: ChoiceInputProps): ReactElement {
 const styles = StyleSheet.create({
   choice: { flex: 1, minHeight: size.field, flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
   value: { flex: 1 },
-  placeholder: { fontStyle: 'italic' },
+  placeholder: { fontFamily: fontFamily.monoItalic },
 });

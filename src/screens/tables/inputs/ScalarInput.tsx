@@ -4,7 +4,7 @@ import { Platform, StyleSheet, useWindowDimensions, type TextInputProps } from '
 import { IconButton } from '../../../components/IconButton';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { formatJson } from '../../../format/json';
-import { size } from '../../../theme';
+import { fontFamily, size } from '../../../theme';
 import { ChoiceInput } from './ChoiceInput';
 import { DateTimeSheet } from './DateTimeSheet';
 import { undoSmartPunctuation } from './smartPunctuation';
@@ -97,5 +97,5 @@ export function ScalarInput({ type, trailing, ...fieldProps }: ValueInputProps):
 
 const styles = StyleSheet.create({
   input: { minHeight: size.field, paddingRight: 0 },
-  placeholder: { fontStyle: 'italic' },
+  placeholder: { fontFamily: fontFamily.monoItalic },
 });

@@ -25,8 +25,18 @@ function parseBytea(text: string): ParsedInput {
     : { value: text };
 }
 
+/** The types `"char"` and `name` cut a longer value without an error. */
+function createByteLimitParser(maxByteCount: number): (text: string) => ParsedInput {
+  return (text) =>
+    new TextEncoder().encode(text).length <= maxByteCount
+      ? { value: text }
+      : { error: `Use at most ${formatQuantity(maxByteCount, 'byte')}.` };
+}
+
 const PARSERS_BY_TYPE_NAME = new Map<string | null, (text: string) => ParsedInput>([
   ['bytea', parseBytea],
+  ['char', createByteLimitParser(1)],
+  ['name', createByteLimitParser(63)],
   ['interval', parseInterval],
   ['money', parseMoney],
 ]);
