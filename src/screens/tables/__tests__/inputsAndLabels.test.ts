@@ -25,6 +25,8 @@ const TYPES = {
   timestamptz: createType('timestamp', 'timestamptz'),
   'time(0)': createType('time', 'time', { typeModifier: 0 }),
   bytea: createType('other', 'bytea'),
+  char: createType('other', 'char'),
+  name: createType('other', 'name'),
   uuid: createType('uuid', 'uuid'),
   jsonb: createType('json', 'jsonb'),
   money: createType('other', 'money'),
@@ -82,6 +84,8 @@ describe('parseInput', () => {
     ['time(0)', '23:59:59.9', '0 decimal places'],
     ['timestamptz', '2026-03-08 -10', 'Write it as 2027-01-31 14:30:00.'],
     ['bytea', 'deadbeef', 'Start hexadecimal bytes with \\x'],
+    ['char', 'ab', 'Use at most 1 byte.'],
+    ['name', 'ä'.repeat(32), 'Use at most 63 bytes.'],
     ['uuid', '1234', '32 hexadecimal digits'],
     ['jsonb', '{“a”: 1}', 'curly quote'],
   ] as const)('names the cause for %s input %j', (typeName, text, expectedMessage) => {
