@@ -35,6 +35,14 @@ function buildUrl(baseUrl: string, { path, query = {} }: HttpRequest): string {
   return pairs.length > 0 ? `${baseUrl}${path}?${pairs.join('&')}` : `${baseUrl}${path}`;
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    const rejectAborted = (): void => reject(new Error('Body read was aborted'));
+    if (signal.aborted) rejectAborted();
+    else signal.addEventListener('abort', rejectAborted);
+  });
+}
+
 /** Sends `request` once. Resolves for any HTTP status; rejects with kind `timeout`, `aborted` or `network`. */
 export async function sendHttpRequest(
   transport: Transport,
@@ -44,6 +52,7 @@ export async function sendHttpRequest(
   const { method = 'GET', body, rawBody, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
   const timeoutController = new AbortController();
   const cancelTimeout = transport.clock.schedule(() => timeoutController.abort(), timeoutMs);
+  const requestSignal = signal ? AbortSignal.any([signal, timeoutController.signal]) : timeoutController.signal;
 
   try {
     const response = await transport.fetch(buildUrl(baseUrl, request), {
@@ -53,9 +62,13 @@ export async function sendHttpRequest(
       credentials: 'omit',
       // A redirect would carry the apikey header to a third host.
       redirect: 'manual',
-      signal: signal ? AbortSignal.any([signal, timeoutController.signal]) : timeoutController.signal,
+      signal: requestSignal,
     });
-    const text = await (request.readBody ? request.readBody(response) : response.text());
+    // After an abort, expo/fetch can leave a body read pending forever, or resolve it with the part that has arrived.
+    const text = await Promise.race([
+      rejectOnAbort(requestSignal),
+      request.readBody ? request.readBody(response) : response.text(),
+    ]);
     return { status: response.status, headers: response.headers, text };
   } catch (error) {
     // expo/fetch names an abort "Error", so the signals identify it.
@@ -64,5 +77,7 @@ export async function sendHttpRequest(
     throw new ApiError('network', error instanceof Error ? error.message : String(error));
   } finally {
     cancelTimeout();
+    // On iOS, cancelling a body stream discards the remaining bytes and keeps downloading them.
+    if (request.readBody) timeoutController.abort();
   }
 }
