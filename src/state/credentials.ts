@@ -83,6 +83,17 @@ export async function addCredential(services: AppServices, nickname: string, tok
 
 export async function replaceToken(services: AppServices, credential: Credential, token: string): Promise<void> {
   await validateAndSaveToken(services, credential, token);
+
+  // The new token may belong to another account. RootStack refetches the queries that are on screen.
+  const queryClient = getQueryClient(services);
+  const credentialQueries = matchCredentialQueries(credential.id);
+  await queryClient.cancelQueries(credentialQueries);
+  queryClient.removeQueries({
+    queryKey: ['project', credential.id],
+    predicate: (query) => query.getObserversCount() === 0,
+  });
+  void queryClient.invalidateQueries({ ...credentialQueries, refetchType: 'none' });
+
   if (getSession(services)?.credentialId === credential.id) startSession(services, credential.id, token);
   // The new token may have fewer permissions, so it does not inherit the keys that the old one revealed.
   await deleteProjectKeys(services, credential.id);

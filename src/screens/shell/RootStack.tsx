@@ -12,11 +12,11 @@ export function RootStack(): ReactElement {
 
   // This effect runs after those of the screens, whose queries then hold the clients of a replaced token.
   useEffect(() => {
-    if (session)
-      void getQueryClient(services).refetchQueries({
-        type: 'active',
-        predicate: ({ state }) => state.status === 'error',
-      });
+    if (!session) return;
+    void getQueryClient(services).refetchQueries(
+      { type: 'active', predicate: ({ state }) => state.status === 'error' || state.isInvalidated },
+      { cancelRefetch: false },
+    );
   }, [services, session]);
 
   return (

@@ -3,11 +3,12 @@ import { createFakePhone, type FakePhone } from '../../../test/fakes/phone';
 import { CREDENTIAL_TABLES } from '../../persistence/migrations';
 import { createProjectKeyCache } from '../../persistence/projectKeys';
 import type { AppServices } from '../../services/appServices';
-import { addCredential, deleteCredentials, getCredentials } from '../credentials';
+import { addCredential, deleteCredentials, getCredentials, replaceToken } from '../credentials';
 import { eraseLocalData } from '../eraseLocalData';
 import { initializeApp } from '../initializeApp';
 import { getLockConfig, setLockMode } from '../lockConfig';
 import { getPreferences, setPreference } from '../preferences';
+import { getQueryClient, queryKeys } from '../queryClient';
 import { getSession } from '../session';
 
 let phone: FakePhone;
@@ -90,6 +91,17 @@ describe('deleting a token', () => {
     await initializeApp({ ...phone });
 
     expect(await readStoredText()).not.toContain('late-');
+  });
+});
+
+describe('replacing a token', () => {
+  it('deletes the project data that the old token read', async () => {
+    const queryKey = queryKeys.project(keptId, 'abc', ['rows']);
+    getQueryClient(services).setQueryData(queryKey, ['row']);
+
+    await replaceToken(services, getCredentials(services)[0], 'new-token');
+
+    expect(getQueryClient(services).getQueryData(queryKey)).toBeUndefined();
   });
 });
 

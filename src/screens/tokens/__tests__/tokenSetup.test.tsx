@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getProjectUrl, pressLabel, renderApp, typeText } from '../../../../test/renderApp';
 
@@ -67,6 +67,24 @@ describe('token setup', () => {
 });
 
 describe('a rejected token', () => {
+  it('has its pending requests sent again with the new token', async () => {
+    const { standIn } = await renderApp({
+      url: getProjectUrl('database'),
+      arrange({ standIn }) {
+        standIn.addFault({ path: '/api-keys', effect: 'unauthorized' });
+        standIn.addFault({ path: '/database/query', effect: 'hang' });
+      },
+    });
+    await screen.findByText('Replace your token');
+    await waitFor(() => expect(standIn.requests.some(({ path }) => path.endsWith('/database/query'))).toBe(true));
+    standIn.clearFaults();
+
+    await typeText('Personal access token', 'good');
+    await pressLabel('Replace token');
+
+    expect(await screen.findByText('customers')).toBeOnTheScreen();
+  });
+
   it('is replaced over the current screen, which then loads', async () => {
     const { standIn } = await renderApp({
       url: getProjectUrl('database'),
