@@ -43,6 +43,7 @@ export function useExchange<Input extends ExchangeInput>({ isRead }: { isRead: b
       const { signal } = abortControllerRef.current;
       return sendExchange(services, client, request, signal).finally(() => setIsInFlight(false));
     },
+    isFailureResult: ({ status }) => status >= 400,
     onSuccess(response, input) {
       setResult({ input, response });
       setIsResultOpen(true);

@@ -18,6 +18,8 @@ interface WriteOptions<Input, Result> {
   getConfirmation?: (input: Input) => Confirmation | null | Promise<Confirmation | null>;
   /** Key prefixes to refetch, relative to the open project if there is one. `[[]]` is the whole project. */
   invalidates?: QueryKey[];
+  /** For an `execute` that resolves with a refusal. It selects the failure haptic; `onSuccess` still runs. */
+  isFailureResult?: (result: Result) => boolean;
   onSuccess?: (result: Result, input: Input) => void;
   onError?: (error: Error, input: Input) => void;
   requiresPro?: boolean;
@@ -57,6 +59,7 @@ export function useWrite<Input = void, Result = unknown>(options: WriteOptions<I
     execute,
     getConfirmation,
     invalidates = [],
+    isFailureResult,
     onSuccess,
     onError,
     requiresPro,
@@ -93,7 +96,7 @@ export function useWrite<Input = void, Result = unknown>(options: WriteOptions<I
     assertWriteAllowed(services, conditions);
 
     const result = await execute(input);
-    services.haptics.play('success');
+    services.haptics.play(isFailureResult?.(result) ? 'failure' : 'success');
     onSuccess?.(result, input);
     invalidateQueries();
   }

@@ -84,9 +84,10 @@ export function RequestForm({
 
   const exchange = useExchange<ExchangeInput & { endpoint: RestEndpoint }>({ isRead: method === 'GET' });
   const { result } = exchange;
-  const [sentValues, setSentValues] = useState<ExplorerValues | null>(null);
+  const [sentMethod, setSentMethod] = useState<ExplorerValues['method'] | null>(null);
   const [copiedCommand, setCopiedCommand] = useState<string | null>(null);
-  const guard = useUnsavedChangesGuard(hasBody && values.body.trim() !== '' && values.body !== sentValues?.body);
+  const hasTypedBody = hasBody && values.body.trim() !== '';
+  const guard = useUnsavedChangesGuard(hasTypedBody && request.body !== result?.input.request.body);
 
   useEffect(() => onBodyChange(values.body), [onBodyChange, values.body]);
 
@@ -105,7 +106,7 @@ export function RequestForm({
   }
 
   function sendRequest(validValues: ExplorerValues): Promise<void> {
-    setSentValues(validValues);
+    setSentMethod(validValues.method);
     return exchange.send({
       endpoint,
       request: buildRestRequest(endpoint, validValues),
@@ -122,7 +123,7 @@ export function RequestForm({
   const footer = (
     <ExchangeFooter
       exchange={exchange}
-      isFailedRequestRead={sentValues?.method === 'GET'}
+      isFailedRequestRead={sentMethod === 'GET'}
       sendButton={{
         label: `Send ${method}`,
         variant: method === 'DELETE' ? 'destructive' : 'primary',

@@ -60,9 +60,9 @@ export function buildBodyTemplate({ inputs }: RestEndpoint): string | undefined 
   return members.length > 0 ? `{${members.join(', ')}}` : undefined;
 }
 
-function findFilterError({ method, filters }: ExplorerValues): string | null {
+function findFilterError({ method, filters }: ExplorerValues, hasFilters: boolean): string | null {
   if (method !== 'PATCH' && method !== 'DELETE') return null;
-  if (filters.length === 0) return `Add a filter. Without one, ${method} would apply to every row.`;
+  if (!hasFilters || filters.length === 0) return `Add a filter. Without one, ${method} would apply to every row.`;
   // PostgREST takes a parameter name with a dot for an embedded resource, and leaves its filter out of a write.
   const dottedName = filters.find(({ columnName }) => columnName.includes('.'))?.columnName;
   return dottedName ? `The API can't filter a ${method} by ${dottedName}, because the name has a dot.` : null;
@@ -82,9 +82,9 @@ function findBodyError(endpoint: RestEndpoint, { method, body }: ExplorerValues)
 
 export function createExplorerSchema(endpoint: RestEndpoint): z.ZodType<ExplorerValues, ExplorerValues> {
   return fieldsSchema.superRefine((values, context) => {
-    const { hasBody, hasLimit } = getRequestParts(endpoint, values);
+    const { hasBody, hasFilters, hasLimit } = getRequestParts(endpoint, values);
     const messages = {
-      filters: findFilterError(values),
+      filters: findFilterError(values, hasFilters),
       body: hasBody ? findBodyError(endpoint, values) : null,
       limit: hasLimit && !/^\d{0,9}$/.test(values.limit.trim()) ? 'Use digits only.' : null,
     };

@@ -34,6 +34,12 @@ describe('the explorer form', () => {
     expect(error?.issues.map((issue) => issue.message)).toEqual([expect.stringMatching(message)]);
   });
 
+  it('refuses a DELETE whose filters are left out because a refresh found no columns', () => {
+    const schema = createExplorerSchema({ ...endpoint, columnNames: [] });
+
+    expect(schema.safeParse(createValues({ method: 'DELETE', filters: [idFilter] })).success).toBe(false);
+  });
+
   it('refuses an empty contains filter, which would match every row', () => {
     expect(filterSchema.safeParse({ ...idFilter, operatorName: 'contains', value: '' }).success).toBe(false);
   });

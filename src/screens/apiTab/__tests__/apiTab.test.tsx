@@ -76,6 +76,19 @@ describe('the explorer', () => {
     expect(await app.executeSql('select id from reviews where id < 3')).toEqual([{ id: 2 }]);
   });
 
+  it('asks before discarding a body whose request got no response', async () => {
+    const { standIn, pressSystemBack } = await renderApp({ url: explorerUrl, isPro: true });
+    standIn.addFault({ path: '/rest/v1/', effect: 'drop_connection' });
+    await pressText('POST');
+    await typeText('JSON body', '{"id": 1}');
+    await pressLabel('Send POST');
+    await screen.findByText('This may have gone through');
+
+    await pressSystemBack();
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('allows only GET in read-only mode', async () => {
     await enableReadOnly(await renderApp({ url: explorerUrl, isPro: true }));
 
@@ -134,6 +147,15 @@ describe('invoking a function', () => {
 
     expect(await screen.findByText('401 Unauthorized')).toBeOnTheScreen();
     expect(screen.getByText('"x-signature is missing"')).toBeOnTheScreen();
+  });
+
+  it('plays the failure haptic for an error status', async () => {
+    const { phone } = await renderApp({ url: getInvokeUrl('send-receipt'), isPro: true });
+
+    await pressLabel('Invoke');
+
+    await screen.findByText(/^500 /);
+    expect(phone.haptics.play).toHaveBeenLastCalledWith('failure');
   });
 
   it('says that a cancelled call may have run', async () => {

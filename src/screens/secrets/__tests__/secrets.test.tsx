@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { confirmAction, getProjectUrl, pressLabel, pressText, renderApp, typeText } from '../../../../test/renderApp';
+import { setLockMode } from '../../../state/lockConfig';
 import { getQueryClient } from '../../../state/queryClient';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -159,6 +160,21 @@ describe('Vault', () => {
 });
 
 describe('API keys', () => {
+  it("are revealed by the app's PIN on a phone without a screen lock", async () => {
+    const pin = '4829';
+    const { phone, services } = await renderApp({ url: getProjectUrl('api-keys'), isPro: true });
+    await screen.findByLabelText('Reveal secret key default');
+    phone.biometrics.deviceSecurity = 'none';
+    await act(() => setLockMode(services, 'pin', pin));
+
+    await pressLabel('Reveal secret key default');
+    await screen.findByLabelText('0 digits entered');
+    expect(screen.queryByText(/^sb_secret_/, { includeHiddenElements: true })).toBeNull();
+    for (const digit of pin) fireEvent.press(screen.getByLabelText(digit));
+
+    expect(await screen.findByText(/^sb_secret_/)).toBeOnTheScreen();
+  });
+
   it('copy after the identity check, and enter no unencrypted store', async () => {
     const app = await renderApp({ url: getProjectUrl('api-keys'), isPro: true });
 
