@@ -8,17 +8,17 @@ import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
+import { useIsWriteDisabled } from '../../hooks/useIsWriteDisabled';
 import { useProject } from '../../hooks/useProject';
 import { buildProjectRoute } from '../../navigation/routes';
 import type { Policy } from '../../sql/policies/policyCatalog';
 import type { TableName } from '../../sql/statement';
-import { useIsOffline } from '../../state/connection';
 import { RowSecurityCard } from './RowSecurityCard';
 import { SecuredTableView } from './SecuredTableView';
 
 export function TablePoliciesScreen({ schemaName, tableName }: TableName): ReactElement {
   const project = useProject();
-  const isWriteDisabled = useIsOffline() || project.isReadOnly;
+  const isWriteDisabled = useIsWriteDisabled();
 
   function openScreen(path: 'edit' | 'access', policyName?: string): void {
     router.push(buildProjectRoute(project.ref, `policies/${path}`, { schemaName, tableName, policyName }));

@@ -13,12 +13,12 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useIsWriteDisabled } from '../../hooks/useIsWriteDisabled';
 import { useProject } from '../../hooks/useProject';
 import { useRoles } from '../../hooks/useRoles';
 import { buildProjectRoute } from '../../navigation/routes';
 import { getObjectLabel, OBJECT_TYPES, type GrantObject } from '../../sql/roles/grants';
 import { isManagedRole, type Role } from '../../sql/roles/roleCatalog';
-import { useIsOffline } from '../../state/connection';
 import { space } from '../../theme';
 import { getAttributeLabels, OBJECT_TYPE_LABELS } from './roleLabels';
 import { RoleMemberships } from './RoleMemberships';
@@ -49,7 +49,7 @@ function RoleDetail({ role }: { role: Role }): ReactElement {
   const project = useProject();
   const rolesQuery = useRoles();
   const grantsQuery = useGrantObjects(role.name, null);
-  const isWriteDisabled = useIsOffline() || project.isReadOnly;
+  const isWriteDisabled = useIsWriteDisabled();
 
   const sections = OBJECT_TYPES.map((type) => {
     const items = grantsQuery.data?.filter((object) => object.type === type) ?? [];

@@ -11,16 +11,16 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Toolbar } from '../../components/Toolbar';
 import { matchesSearch } from '../../format/text';
+import { useIsWriteDisabled } from '../../hooks/useIsWriteDisabled';
 import { useProject } from '../../hooks/useProject';
 import { useRoles } from '../../hooks/useRoles';
 import { buildProjectRoute } from '../../navigation/routes';
 import { isManagedRole, type Role } from '../../sql/roles/roleCatalog';
-import { useIsOffline } from '../../state/connection';
 
 export function RolesScreen(): ReactElement {
   const project = useProject();
   const rolesQuery = useRoles();
-  const isWriteDisabled = useIsOffline() || project.isReadOnly;
+  const isWriteDisabled = useIsWriteDisabled();
   const [searchText, setSearchText] = useState('');
 
   function renderRole(role: Role): ReactElement {

@@ -10,10 +10,10 @@ import { QueryView } from '../../components/QueryView';
 import { formatCount } from '../../format/counts';
 import { formatAge } from '../../format/dates';
 import { matchesSearch } from '../../format/text';
+import { useIsWriteDisabled } from '../../hooks/useIsWriteDisabled';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { routes } from '../../navigation/routes';
-import { useIsOffline } from '../../state/connection';
 import { getSecretTitle, useVaultSecrets, vaultRoutes } from './vaultSecrets';
 
 export function VaultList({
@@ -23,13 +23,13 @@ export function VaultList({
   searchText: string;
   onClearSearch: () => void;
 }): ReactElement {
-  const { ref, isReadOnly } = useProject();
-  const isOffline = useIsOffline();
+  const { ref } = useProject();
+  const isWriteDisabled = useIsWriteDisabled();
   const nowMs = useNow();
   const secretsQuery = useVaultSecrets();
   const addAction = {
     label: 'Add secret',
-    isDisabled: isOffline || isReadOnly,
+    isDisabled: isWriteDisabled,
     onPress: () => router.push(vaultRoutes.form(ref)),
   };
 

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { ProLabel } from '../../../components/ToolTile';
 import { WriteStatus } from '../../../components/WriteStatus';
+import { useIsWriteDisabled } from '../../../hooks/useIsWriteDisabled';
 import { useProject } from '../../../hooks/useProject';
 import { useWrite } from '../../../hooks/useWrite';
 import { useProAction } from '../../../navigation/proAction';
@@ -16,7 +17,6 @@ import { NameSheet } from '../NameSheet';
 import { createDirectory } from '../objectCommands';
 import { getDisplayName } from '../objectKey';
 import { OBJECTS_QUERY_KEY } from '../storageQueries';
-import { useIsWriteDisabled } from '../useIsWriteDisabled';
 import { SORT_OPTIONS, type SortName } from './sortOptions';
 
 interface DirectoryMenuProps {

@@ -4,11 +4,11 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { formatBytes } from '../../../format/bytes';
+import { useIsWriteDisabled } from '../../../hooks/useIsWriteDisabled';
 import { useServices } from '../../../services/ServicesContext';
 import { getFileIcon } from '../fileKind';
 import { ProgressBar } from '../ProgressBar';
 import { TaskRow } from '../TaskRow';
-import { useIsWriteDisabled } from '../useIsWriteDisabled';
 import { removeUploads, resumeUploads } from './uploadQueue';
 import { needsAnswer, updateUploads, useUploadProgress, type Upload } from './uploadStore';
 

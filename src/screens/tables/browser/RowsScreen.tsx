@@ -12,13 +12,13 @@ import { SearchField } from '../../../components/SearchField';
 import { GridSkeleton } from '../../../components/Skeleton';
 import { Toolbar } from '../../../components/Toolbar';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useIsWriteDisabled } from '../../../hooks/useIsWriteDisabled';
 import { useProject } from '../../../hooks/useProject';
 import { routes } from '../../../navigation/routes';
 import type { ColumnValues } from '../../../sql/rows/cells';
 import type { RowFilter } from '../../../sql/rows/rowFilters';
 import type { TableDefinition } from '../../../sql/rows/tableDefinition';
 import type { TableName } from '../../../sql/statement';
-import { useIsOffline } from '../../../state/connection';
 import { ReadOnlyBanner } from '../ReadOnlyBanner';
 import { getReadOnlyReason } from '../tableKinds';
 import { TableLoader } from '../TableLoader';
@@ -44,8 +44,8 @@ export function RowsScreen({ equals = [], ...tableName }: TableName & { equals?:
 }
 
 function RowBrowser({ table, equals }: { table: TableDefinition; equals: ColumnValues }): ReactElement {
-  const { ref, isReadOnly } = useProject();
-  const canInsert = !useIsOffline() && !isReadOnly;
+  const { ref } = useProject();
+  const canInsert = !useIsWriteDisabled();
   const refreshTable = useTableRefresh(table);
   const [hiddenNames] = useHiddenColumns(table);
   const [filters, setFilters] = useState(() =>
