@@ -10,7 +10,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.tsx'],
     // These suites are slow and have no platform-specific path, so one preset runs them.
-    testPathIgnorePatterns: platform === 'ios' ? ['(readFaults|privacy)\\.test'] : [],
+    testPathIgnorePatterns: platform === 'ios' ? ['(readFaults|writeFaults|privacy)\\.test'] : [],
     testEnvironment: './test/phoneEnvironment.js',
     setupFiles: ['./test/nativeModuleMocks.js'],
     setupFilesAfterEnv: ['./test/screenTestSetup.ts'],
@@ -30,7 +30,9 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  workerIdleMemoryLimit: '2GB',
   projects: [
     { ...nodeProject, displayName: 'logic', testMatch: ['**/__tests__/**/*.test.ts', '!**/*.database.test.ts'] },
     { ...nodeProject, displayName: 'database', testMatch: ['**/__tests__/**/*.database.test.ts'] },

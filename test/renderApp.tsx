@@ -39,7 +39,8 @@ afterEach(async () => {
 /** Each launch has a services object of its own, and so its own in-memory state, over the same stored data. */
 function createProcess(phone: FakePhone): AppServices {
   const services = { ...phone };
-  teardownFunctions.push(() => getQueryClient(services).clear());
+  // Runs last, because a request that fails when the stand-in closes starts a garbage collection timer.
+  teardownFunctions.unshift(() => getQueryClient(services).clear());
   return services;
 }
 

@@ -20,7 +20,7 @@ async function visitUrl(url: string, content: string | RegExp) {
 
 async function submitForm(label: string) {
   await pressLabel(label);
-  await waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(label)).not.toBeOnTheScreen());
 }
 
 async function handleSecrets() {

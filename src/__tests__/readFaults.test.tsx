@@ -24,7 +24,7 @@ function getFaultPath({ path }: CatalogScreen, effect: FaultEffect) {
 
 function expectSettledState(message: RegExp) {
   expect(screen.getAllByText(message)).not.toHaveLength(0);
-  expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
+  expect(screen.queryAllByLabelText('Loading').length).toBe(0);
 }
 
 describe.each(ALL_SCREENS.filter(({ isLocal }) => !isLocal))('the screen at /$path', (catalogScreen) => {

@@ -37,7 +37,7 @@ async function enterNewPin(pin: string, repeatedPin = pin) {
 async function renderUnlockedApp(url: string) {
   const app = await renderLockedApp('pin', url);
   await enterPin(PIN);
-  await waitFor(() => expect(screen.queryByText('Enter your PIN')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Enter your PIN')).not.toBeOnTheScreen());
   return app;
 }
 
@@ -80,7 +80,7 @@ describe('the lock screen', () => {
 
     await screen.findByText('Enter your PIN');
 
-    expect(screen.queryByText('Overview', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('Overview', { includeHiddenElements: true })).not.toBeOnTheScreen();
     expect(app.standIn.requests).toEqual([]);
   });
 
@@ -92,7 +92,7 @@ describe('the lock screen', () => {
 
     act(() => router.navigate(getProjectUrl('overview')));
     await screen.findByText('Replace your token', { includeHiddenElements: true });
-    expect(screen.queryByText(/Replace your token|Overview/)).toBeNull();
+    expect(screen.queryByText(/Replace your token|Overview/)).not.toBeOnTheScreen();
     app.pressSystemBack();
     await enterPin(PIN);
 
@@ -117,7 +117,7 @@ describe('the lock screen', () => {
 
     act(() => app.phone.lifecycle.setStatus('inactive'));
 
-    expect(screen.queryByText('storefront-prod')).toBeNull();
+    expect(screen.queryByText('storefront-prod')).not.toBeOnTheScreen();
     expect(app.phone.screenCapture.setAppSwitcherProtection).toHaveBeenLastCalledWith(true);
   });
 
@@ -153,7 +153,7 @@ describe('the lock screen', () => {
     await pressLabel('Erase everything');
 
     expect(await screen.findByLabelText('Personal access token')).toBeOnTheScreen();
-    expect(screen.queryByText('Restart this project?')).toBeNull();
+    expect(screen.queryByText('Restart this project?')).not.toBeOnTheScreen();
   });
 });
 

@@ -123,7 +123,7 @@ describe('polling', () => {
     screen.getByTestId('logs-screen').props.onStartShouldSetResponderCapture();
     app.advanceClock(9 * MINUTE_MS);
 
-    expect(screen.queryByText('Live stopped')).toBeNull();
+    expect(screen.queryByText('Live stopped')).not.toBeOnTheScreen();
   });
 
   it('continues with the token that replaces a rejected one', async () => {
@@ -162,7 +162,7 @@ describe('polling', () => {
     app.advanceClock(MINUTE_MS);
 
     expect(await screen.findByText('/second')).toBeOnTheScreen();
-    expect(screen.queryByText(bannerText)).toBeNull();
+    expect(screen.queryByText(bannerText)).not.toBeOnTheScreen();
   });
 });
 
@@ -174,7 +174,7 @@ describe('the view', () => {
     app.deliverRequest('/second');
 
     await screen.findByText('1 new');
-    expect(screen.queryByText('/second')).toBeNull();
+    expect(screen.queryByText('/second')).not.toBeOnTheScreen();
     await pressLabel('Paused. Go live');
     expect(await screen.findByText('/second')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('the view', () => {
     app.deliverRequest('/second');
 
     await screen.findByText('1 new');
-    expect(screen.queryByText('/second')).toBeNull();
+    expect(screen.queryByText('/second')).not.toBeOnTheScreen();
     await pressLabel('1 new');
     expect(await screen.findByText('/second')).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('the view', () => {
     app.deliverRequest('/second');
 
     await screen.findByText('/second');
-    expect(screen.queryByText('/first')).toBeNull();
+    expect(screen.queryByText('/first')).not.toBeOnTheScreen();
   });
 
   it('follows the stream again after Clear while scrolled away', async () => {
@@ -218,7 +218,7 @@ describe('the view', () => {
     await pressLabel('Error: 1');
 
     expect(screen.getByText('/failed')).toBeOnTheScreen();
-    expect(screen.queryByText('/first')).toBeNull();
+    expect(screen.queryByText('/first')).not.toBeOnTheScreen();
   });
 
   it('mounts under 60 rows of a full page', async () => {
@@ -247,7 +247,7 @@ describe('sources', () => {
     await selectSource('Database');
 
     await screen.findByText('checkpoint complete');
-    expect(screen.queryByText(/^\/(late|first)/)).toBeNull();
+    expect(screen.queryByText(/^\/(late|first)/)).not.toBeOnTheScreen();
   });
 
   it('never shows a late response of the previous project', async () => {
@@ -260,7 +260,7 @@ describe('sources', () => {
     await pressText('sandbox');
 
     await screen.findByText('/other');
-    expect(screen.queryByText(/^\/(late|first)/)).toBeNull();
+    expect(screen.queryByText(/^\/(late|first)/)).not.toBeOnTheScreen();
   });
 
   it('remembers the source that a link selected', async () => {

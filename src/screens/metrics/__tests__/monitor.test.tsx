@@ -35,13 +35,13 @@ describe('Usage', () => {
 
     await screen.findByText('The platform had a problem');
 
-    await waitFor(() => expect(screen.getAllByLabelText(/ by day$/)).toHaveLength(3));
+    await waitFor(() => expect(screen.getAllByLabelText(/ by day$/).length).toBe(3));
   });
 
   it('shows the current sizes when the meters are refused', async () => {
     await renderApp({ url, arrange: ({ standIn }) => standIn.addFault({ path: '/meters/', effect: 'forbidden' }) });
 
-    await waitFor(() => expect(screen.getAllByText('now')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('now').length).toBe(2));
   });
 
   it('steps through the days with a screen reader', async () => {

@@ -66,7 +66,7 @@ describe('a gated route', () => {
     await findGatedTool();
 
     await advanceClock(7 * DAY_MS - 2 * MINUTE_MS);
-    expect(screen.queryByLabelText('Subscribe')).toBeNull();
+    expect(screen.queryByLabelText('Subscribe')).not.toBeOnTheScreen();
     await advanceClock(3 * MINUTE_MS);
 
     expect(await screen.findByText("Couldn't confirm your subscription")).toBeTruthy();
@@ -105,6 +105,6 @@ describe('a gated action', () => {
     await pressLabel('Subscribe');
 
     await screen.findByLabelText('Folder menu');
-    expect(screen.queryByLabelText('Folder name')).toBeNull();
+    expect(screen.queryByLabelText('Folder name')).not.toBeOnTheScreen();
   });
 });

@@ -57,7 +57,7 @@ describe('policies', () => {
     await pressText('INSERT');
 
     await screen.findByLabelText('WITH CHECK');
-    expect(screen.queryByLabelText('USING')).toBeNull();
+    expect(screen.queryByLabelText('USING')).not.toBeOnTheScreen();
   });
 
   it("does not revert another client's change by replacing a policy", async () => {

@@ -53,7 +53,7 @@ describe('New project', () => {
     app.standIn.state.projects.at(-1)!.status = 'ACTIVE_HEALTHY';
     app.advanceClock(5000);
 
-    await waitFor(() => expect(screen.getAllByText('Healthy')).toHaveLength(6));
+    await waitFor(() => expect(screen.getAllByText('Healthy').length).toBe(6));
   });
 
   it('does not send the creation again after its response was lost', async () => {
@@ -79,7 +79,7 @@ describe('New project', () => {
     await pressLabel('Create project');
 
     expect(await screen.findByText('Password is too common')).toBeOnTheScreen();
-    expect(screen.queryByText("Couldn't create the project")).toBeNull();
+    expect(screen.queryByText("Couldn't create the project")).not.toBeOnTheScreen();
   });
 });
 
@@ -106,7 +106,7 @@ describe('offline', () => {
 
     act(() => app.phone.connectivity.setConnected(true));
 
-    await waitFor(() => expect(screen.getAllByText('Healthy')).toHaveLength(6));
+    await waitFor(() => expect(screen.getAllByText('Healthy').length).toBe(6));
     expect(screen.getByLabelText('Restart')).toBeEnabled();
     expect(getWriteRequests(app.standIn)).toEqual([]);
   });

@@ -9,7 +9,7 @@ describe('Projects', () => {
     await typeText('Search projects', ' RECIPE');
 
     expect(screen.getByText('recipe-box')).toBeOnTheScreen();
-    expect(screen.queryByText('storefront-prod')).toBeNull();
+    expect(screen.queryByText('storefront-prod')).not.toBeOnTheScreen();
   });
 
   it('narrows the list to one organization', async () => {
@@ -18,7 +18,7 @@ describe('Projects', () => {
     await pressText('Personal');
 
     expect(screen.getByText('recipe-box')).toBeOnTheScreen();
-    expect(screen.queryByText('storefront-prod')).toBeNull();
+    expect(screen.queryByText('storefront-prod')).not.toBeOnTheScreen();
   });
 
   it('labels a status that it does not know with the wire value', async () => {

@@ -79,7 +79,7 @@ describe('the schema view', () => {
 
     fireGestureHandler(getByGestureTestId('diagram-tap'), [{ x: -5000, y: 0 }]);
 
-    await waitFor(() => expect(screen.queryByLabelText('Open rows')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Open rows')).not.toBeOnTheScreen());
   });
 
   it('leaves focus mode, and not the screen, on system back', async () => {
@@ -127,7 +127,7 @@ describe('the schema view', () => {
     await invalidateCatalog(app);
 
     await waitFor(() => expect(listCardLabels()).toContain('products'));
-    expect(screen.queryByLabelText('Open rows')).toBeNull();
+    expect(screen.queryByLabelText('Open rows')).not.toBeOnTheScreen();
   });
 
   it('offers another schema when this one is empty', async () => {

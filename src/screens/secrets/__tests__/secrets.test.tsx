@@ -72,7 +72,7 @@ describe('a Vault value', () => {
     await advanceClock(20_000);
     expect(screen.getByText(VALUE)).toBeOnTheScreen();
     await advanceClock(10_000);
-    expect(screen.queryByText(VALUE)).toBeNull();
+    expect(screen.queryByText(VALUE)).not.toBeOnTheScreen();
   });
 
   it('is hidden under the app switcher', async () => {
@@ -80,7 +80,7 @@ describe('a Vault value', () => {
 
     act(() => phone.lifecycle.setStatus('inactive'));
 
-    expect(screen.queryByText(VALUE)).toBeNull();
+    expect(screen.queryByText(VALUE)).not.toBeOnTheScreen();
   });
 
   it('stays masked after a visit to the background', async () => {
@@ -89,7 +89,7 @@ describe('a Vault value', () => {
     act(() => phone.lifecycle.setStatus('background'));
     act(() => phone.lifecycle.setStatus('active'));
 
-    expect(screen.queryByText(VALUE)).toBeNull();
+    expect(screen.queryByText(VALUE)).not.toBeOnTheScreen();
   });
 
   it('is discarded when it arrives after a visit to the background', async () => {
@@ -107,7 +107,7 @@ describe('a Vault value', () => {
     act(() => phone.lifecycle.setStatus('active'));
     await act(async () => resolveBody?.(JSON.stringify([{ value: VALUE }])));
 
-    expect(screen.queryByText(VALUE)).toBeNull();
+    expect(screen.queryByText(VALUE)).not.toBeOnTheScreen();
   });
 
   it('stays masked after a visit to another screen', async () => {
@@ -169,7 +169,7 @@ describe('API keys', () => {
 
     await pressLabel('Reveal secret key default');
     await screen.findByLabelText('0 digits entered');
-    expect(screen.queryByText(/^sb_secret_/, { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText(/^sb_secret_/, { includeHiddenElements: true })).not.toBeOnTheScreen();
     for (const digit of pin) fireEvent.press(screen.getByLabelText(digit));
 
     expect(await screen.findByText(/^sb_secret_/)).toBeOnTheScreen();

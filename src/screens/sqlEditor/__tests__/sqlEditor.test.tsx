@@ -53,7 +53,7 @@ describe('running SQL', () => {
     await pressText('SQL editor');
 
     expect(await screen.findByLabelText(/^Subscribe/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText('SQL')).toBeNull();
+    expect(screen.queryByLabelText('SQL')).not.toBeOnTheScreen();
   });
 
   it('acceptance check 6: "select 1 as x" shows one row where x is 1, and appears in History', async () => {
@@ -172,7 +172,7 @@ describe('editing', () => {
     );
 
     expect(screen.getByLabelText('Hide keyboard')).toBeOnTheScreen();
-    expect(screen.queryByText('Start with')).toBeNull();
+    expect(screen.queryByText('Start with')).not.toBeOnTheScreen();
   });
 
   it('asks before a snippet replaces text that was never run', async () => {
@@ -217,7 +217,7 @@ describe('secrets', () => {
     await pressLabel('Run');
 
     expect(await screen.findByText(/^History doesn't keep secrets/)).toBeOnTheScreen();
-    expect(screen.queryByText(/^1 row/)).toBeNull();
+    expect(screen.queryByText(/^1 row/)).not.toBeOnTheScreen();
     expect(getSentBatches(app)).toHaveLength(1);
   });
 
@@ -258,7 +258,7 @@ describe('snippets', () => {
     await typeText('Search snippets', 'lucky');
 
     expect(await screen.findByText('Lucky number')).toBeOnTheScreen();
-    expect(screen.queryByText('Starters')).toBeNull();
+    expect(screen.queryByText('Starters')).not.toBeOnTheScreen();
   });
 
   it('deletes a snippet after the typed confirmation', async () => {
@@ -270,6 +270,6 @@ describe('snippets', () => {
     await confirmAction('Delete snippet');
 
     await screen.findByText('Starters');
-    await waitFor(() => expect(screen.queryByText('Seven')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Seven')).not.toBeOnTheScreen());
   });
 });

@@ -105,7 +105,7 @@ describe('the rows of a table', () => {
 
     fireEvent.scroll(screen.getByTestId('data-grid'), { nativeEvent: { contentOffset: { x: 10_000, y: 0 } } });
 
-    await waitFor(() => expect(screen.queryAllByText('c1')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByText('c1').length).toBe(0));
     const rows = screen.getAllByTestId('grid-row');
     expect(rows.length).toBeLessThan(35);
     expect(within(rows[0]).getAllByText(/^c\d+$/).length).toBeLessThan(15);
@@ -116,7 +116,7 @@ describe('the rows of a table', () => {
 
     await screen.findByText(/has no primary key/);
 
-    expect(screen.queryByLabelText('Insert row')).toBeNull();
+    expect(screen.queryByLabelText('Insert row')).not.toBeOnTheScreen();
   });
 
   it('load again after another client drops a column', async () => {

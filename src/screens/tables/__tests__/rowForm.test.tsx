@@ -57,7 +57,8 @@ describe('the row form', () => {
     await pressLabel('Undo');
 
     await screen.findByText('Change undone');
-    expect([await readOrderNote(app), screen.getByLabelText('note').props.value]).toEqual([null, '']);
+    await waitFor(() => expect(screen.getByLabelText('note')).toHaveDisplayValue(''));
+    expect(await readOrderNote(app)).toBeNull();
   });
 
   it('shows both values of a conflict and saves the chosen one', async () => {
@@ -103,7 +104,7 @@ describe('the row form', () => {
     await typeText('total', '5');
 
     await screen.findByText('Show SQL');
-    expect(screen.queryByText(/must meet the rule/)).toBeNull();
+    expect(screen.queryByText(/must meet the rule/)).not.toBeOnTheScreen();
   });
 
   it('names only the fields that are still invalid', async () => {

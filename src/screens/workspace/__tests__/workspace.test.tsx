@@ -52,7 +52,7 @@ describe('the workspace', () => {
 
     await pressLabel('Resume project');
 
-    await waitFor(() => expect(screen.queryByText('habit-tracker is paused')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('habit-tracker is paused')).not.toBeOnTheScreen());
     expect(standIn.requests.filter(({ path }) => path.endsWith('/restore'))).toHaveLength(1);
   });
 
