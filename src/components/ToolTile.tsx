@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useIsPro } from '../state/entitlement';
 import { space } from '../theme';
@@ -41,8 +42,10 @@ export function ToolTile({ label, icon, onPress, requiresPro }: ToolTileProps): 
   );
 }
 
-export function ToolTileRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+/** Hidden while the keyboard is open, which leaves the room to the search results below. */
+export function ToolTileRow({ children }: { children: ReactNode }): ReactElement | null {
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
+  return isKeyboardOpen ? null : <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
