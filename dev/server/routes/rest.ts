@@ -15,6 +15,8 @@ export function createRestConfigRouter(): Hono<ProjectEnv> {
       db_schema: EXPOSED_SCHEMAS.join(','),
       db_extra_search_path: 'public,extensions',
       db_pool: null,
+      db_pool_max_idletime: null,
+      db_pool_max_lifetime: null,
       db_pool_acquisition_timeout: null,
       max_rows: MAX_ROW_COUNT,
       jwt_secret: c.var.project.keys.jwtSecret,
