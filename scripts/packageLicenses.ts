@@ -8,8 +8,8 @@ export const LICENSES_PATH = path.join(ROOT_DIRECTORY, 'src/screens/settings/lic
 interface PackageLicense {
   name: string;
   license: string;
-  /** Empty when the package ships no license file. */
-  text: string;
+  /** Empty when the package ships no license file. Hermes stores a paragraph that several licenses share only once. */
+  paragraphs: string[];
 }
 
 function readManifest(directory: string): { license: string; dependencies: Record<string, string> } {
@@ -17,21 +17,21 @@ function readManifest(directory: string): { license: string; dependencies: Recor
 }
 
 /** Drops horizontal rules and joins hard-wrapped lines, so that the text wraps at a phone's width. */
-function unwrapParagraphs(text: string): string {
+function unwrapParagraphs(text: string): string[] {
   const paragraphs = text
     .replace(/^[-=]{3,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/);
-  return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
+  return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' '));
 }
 
 function readPackageLicense(name: string): PackageLicense {
   const directory = path.join(ROOT_DIRECTORY, 'node_modules', name);
-  const texts = readdirSync(directory)
+  const paragraphs = readdirSync(directory)
     .filter((fileName) => /licen[cs]e/i.test(fileName))
     .sort()
-    .map((fileName) => unwrapParagraphs(readFileSync(path.join(directory, fileName), 'utf8')));
-  return { name, license: readManifest(directory).license, text: texts.join('\n\n') };
+    .flatMap((fileName) => unwrapParagraphs(readFileSync(path.join(directory, fileName), 'utf8')));
+  return { name, license: readManifest(directory).license, paragraphs };
 }
 
 /** The licenses of the installed `dependencies` of package.json. */

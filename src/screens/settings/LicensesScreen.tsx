@@ -35,7 +35,8 @@ export function LicensesScreen(): ReactElement {
       {openPackage && (
         <Sheet title={openPackage.name} subtitle={openPackage.license} onClose={() => setOpenPackage(null)}>
           <Text variant="label" color="onSurfaceVariant" selectable>
-            {openPackage.text || `This package is under the ${openPackage.license} license, and ships no license file.`}
+            {openPackage.paragraphs.join('\n\n') ||
+              `This package is under the ${openPackage.license} license, and ships no license file.`}
           </Text>
         </Sheet>
       )}
