@@ -96,7 +96,7 @@ function TextFilePreview({ bucket, object }: FilePreviewProps): ReactElement {
   const { data, error, refetch } = useProjectQuery(
     ['storage', 'textPreview', bucket.id, object.key, object.updatedAt],
     (client, signal) => fetchTextPreview(client, bucket.id, object, signal),
-    { staleTime: Infinity, gcTime: 0 },
+    { staleTime: Infinity },
   );
 
   if (error) return <ErrorBanner error={error} onRetry={refetch} />;

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { fetchObject, isUrlSafePath, type Bucket, type StorageObject } from '../../../api/storage';
@@ -18,6 +19,7 @@ import { useProjectQuery } from '../../../hooks/useProjectQuery';
 import { useProAction } from '../../../navigation/proAction';
 import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { describeVisibility } from '../bucketLabels';
+import { BucketLoader } from '../BucketLoader';
 import { DeletionStatus } from '../deletion/DeletionStatus';
 import { useDeletion } from '../deletion/useDeletion';
 import { getDisplayName } from '../objectKey';
@@ -29,18 +31,33 @@ import { RenameSheet } from './RenameSheet';
 import { useFileParamsSetter } from './useRelocation';
 
 interface FileScreenProps {
-  bucket: Bucket;
+  bucketId: string;
   objectKey: string;
   /** The destination of a move whose outcome is unknown. */
   unconfirmedKey?: string;
 }
 
-export function FileScreen({ bucket, objectKey, unconfirmedKey }: FileScreenProps): ReactElement {
-  const setParams = useFileParamsSetter();
-  const address = { bucketId: bucket.id, key: objectKey };
+/** Loads the object and its bucket at the same time. */
+export function FileScreen({ bucketId, ...props }: FileScreenProps): ReactElement {
+  const address = { bucketId, key: props.objectKey };
   const objectQuery = useProjectQuery([...OBJECTS_QUERY_KEY, 'object', address], (client, signal) =>
     fetchObject(client, address, signal),
   );
+
+  return (
+    <BucketLoader bucketId={bucketId}>
+      {(bucket) => <FileView {...props} bucket={bucket} objectQuery={objectQuery} />}
+    </BucketLoader>
+  );
+}
+
+interface FileViewProps extends Omit<FileScreenProps, 'bucketId'> {
+  bucket: Bucket;
+  objectQuery: UseQueryResult<StorageObject | null>;
+}
+
+function FileView({ bucket, objectQuery, objectKey, unconfirmedKey }: FileViewProps): ReactElement {
+  const setParams = useFileParamsSetter();
 
   function renderObject(object: StorageObject | null): ReactElement {
     if (!object && unconfirmedKey !== undefined) {
